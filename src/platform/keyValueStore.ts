@@ -1,0 +1,8 @@
+/** Android cannot read back a value above about 2 MB, so large content belongs in files. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all entries in one transaction. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
