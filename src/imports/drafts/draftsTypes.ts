@@ -1,0 +1,62 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { PickedFile } from '../../platform/documents';
+import type { Draft, DraftContent } from './draft';
+
+export interface DraftsState {
+  /** By id. The open draft may be empty; all others have content. */
+  drafts: Record<string, Draft>;
+  /** The draft that the Quick Panel shows, or `null` while the panel is closed. */
+  openDraftId: string | null;
+  /** Drafts whose jobs are being persisted. Edits to them are ignored. */
+  sendingDraftIds: string[];
+  /** Set when files arrive that the plan cannot send, until `dismissUpgradePrompt`. */
+  isUpgradePromptPending: boolean;
+  /** Shares since launch that were damaged or above a limit. */
+  rejectedShareCount: number;
+}
+
+export type DraftEdit = Partial<DraftContent & Pick<Draft, 'notebookRemoteId'>>;
+
+export interface SendAllResult {
+  sentDraftCount: number;
+  /** Drafts that need a correction before they can be sent. */
+  keptDraftCount: number;
+}
+
+/** The unsent content of one account. */
+export interface Drafts {
+  store: StoreApi<DraftsState>;
+  /** Call after the queue has loaded, since a draft whose jobs exist is dropped. */
+  load(): Promise<void>;
+  /** Does nothing unless `load` succeeded. */
+  removeOrphanFiles(): Promise<void>;
+  /** Turns pending shares into drafts now, and on each signal, foreground and sign-in. */
+  startShareIntake(): void;
+  stop(): void;
+
+  /** Shows the newest draft (for `notebookRemoteId`, if given), or else an empty one. */
+  openPanel(options?: { notebookRemoteId?: string }): void;
+  /** Shows a new draft with `files`. Resolves when they are copied. */
+  openPanelWithFiles(files: PickedFile[]): Promise<void>;
+  openDraft(draftId: string): void;
+  openEmptyDraft(): void;
+  closePanel(): void;
+  dismissUpgradePrompt(): void;
+
+  /** Updates the store at once and persists in the background. */
+  editDraft(draftId: string, edit: DraftEdit): void;
+  /** Adds pasted text to the text, title and links. Throws `DraftError`. */
+  pasteText(draftId: string, text: string): void;
+  /** Resolves when the files are copied. A file that fails gets a status. Rejects with `DraftError`. */
+  attachFiles(draftId: string, files: PickedFile[]): Promise<void>;
+  removeAttachment(draftId: string, attachmentId: string): void;
+  discardDraft(draftId: string): Promise<void>;
+
+  /**
+   * Persists the draft's jobs, then removes the draft and closes its panel. Rejects with
+   * `ProRequiredError`, `DraftError` or a storage error, and then the draft is unchanged.
+   */
+  sendDraft(draftId: string, notebookRemoteId: string): Promise<void>;
+  /** Sends every valid draft, oldest first. Rejects with `ProRequiredError` before sending any. */
+  sendAllDrafts(notebookRemoteId: string): Promise<SendAllResult>;
+}
