@@ -30,7 +30,11 @@ const NEARLY_FULL_NOTEBOOK: NotebookSeed = {
     createSampleSource('pdf', 'Surface albedo meta-analysis.pdf', 4 * DAY_MS),
     createSampleSource('text', 'Advisor feedback on chapter 2', 6 * DAY_MS),
     createSampleSource('webPage', 'Mapping heat with volunteers', 7 * DAY_MS),
-    ...createSampleSources(['Cool roofs', 'Heat waves', 'Street canyons', 'Paving'], 44, 8 * DAY_MS),
+    ...createSampleSources(
+      ['Cool roofs', 'Heat waves', 'Street canyons', 'Paving'],
+      44,
+      8 * DAY_MS,
+    ),
   ],
 };
 

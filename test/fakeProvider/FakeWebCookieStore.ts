@@ -16,7 +16,9 @@ export class FakeWebCookieStore implements WebCookieStore {
   async getCookies(url: string) {
     const { hostname } = new URL(url);
     return this.cookies
-      .filter(({ scope }) => (scope.startsWith('.') ? hostname.endsWith(scope) : hostname === scope))
+      .filter(({ scope }) =>
+        scope.startsWith('.') ? hostname.endsWith(scope) : hostname === scope,
+      )
       .map(({ name, value }) => ({ name, value }));
   }
 
