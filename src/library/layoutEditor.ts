@@ -1,0 +1,76 @@
+import type { PlanLimits } from '../billing/planLimits';
+import type { Services } from '../platform/services';
+import { assertCanCreateFolder } from './folderRules';
+import { putRecords, type Destination, type ItemRef, type Layout, type SortOrder } from './layout';
+import * as edits from './layoutEdits';
+import { deriveLayoutState, type LibraryStore } from './libraryState';
+import { revertEdit } from './revertEdit';
+
+/** Reverts one edit and keeps later changes. It can throw the same errors as an edit. */
+export type Undo = () => void;
+
+/**
+ * Each edit applies at once and needs no connection. One that is not allowed throws
+ * `FolderRuleError` or `ProRequiredError`, and changes nothing.
+ */
+export interface LayoutEditor {
+  /** Throws what `createFolder` would throw for a valid name. */
+  assertCanCreateFolder(parentId: string | null): void;
+  /** Returns the new folder's id. */
+  createFolder(input: edits.FolderInput, parentId: string | null): string;
+  updateFolder(folderId: string, input: edits.FolderInput): Undo;
+  deleteFolder(folderId: string): Undo;
+  moveItems(items: ItemRef[], destination: Destination): Undo;
+  setPinned(items: ItemRef[], pinned: boolean): Undo;
+  archiveItems(items: ItemRef[]): Undo;
+  restoreItems(items: ItemRef[]): Undo;
+  /** `null` sorts the top level. */
+  sortFolder(folderId: string | null, order: SortOrder): Undo;
+}
+
+interface LayoutEditorOptions {
+  services: Pick<Services, 'clock' | 'createId'>;
+  store: LibraryStore;
+  getPlanLimits: () => PlanLimits;
+}
+
+export function createLayoutEditor(options: LayoutEditorOptions): LayoutEditor {
+  const { services, store, getPlanLimits } = options;
+
+  function commitLayout(layout: Layout): void {
+    const previousFolders = store.getState().folders;
+    const updatedAt = services.clock.getTime();
+    const folders = [...layout.folders.values()]
+      .filter(folder => folder !== previousFolders.get(folder.id))
+      .map(folder => ({ ...folder, updatedAt }));
+    store.setState(deriveLayoutState(putRecords(layout, { folders })));
+  }
+
+  function applyEdit(edit: (layout: Layout) => Layout): Undo {
+    const before = store.getState();
+    commitLayout(edit(before));
+    const after = store.getState();
+    return () =>
+      commitLayout(revertEdit({ before, after, current: store.getState() }, getPlanLimits()));
+  }
+
+  return {
+    assertCanCreateFolder: parentId =>
+      assertCanCreateFolder(store.getState(), parentId, getPlanLimits()),
+    createFolder({ name, tint }, parentId) {
+      const id = services.createId();
+      const input = { id, name, tint, parentId, createdAt: services.clock.getTime() };
+      applyEdit(layout => edits.createFolder(layout, input, getPlanLimits()));
+      return id;
+    },
+    updateFolder: (folderId, input) =>
+      applyEdit(layout => edits.updateFolder(layout, folderId, input)),
+    deleteFolder: folderId => applyEdit(layout => edits.deleteFolder(layout, folderId)),
+    moveItems: (items, destination) =>
+      applyEdit(layout => edits.moveItems(layout, items, destination, getPlanLimits())),
+    setPinned: (items, pinned) => applyEdit(layout => edits.setPinned(layout, items, pinned)),
+    archiveItems: items => applyEdit(layout => edits.archiveItems(layout, items)),
+    restoreItems: items => applyEdit(layout => edits.restoreItems(layout, items)),
+    sortFolder: (folderId, order) => applyEdit(layout => edits.sortFolder(layout, folderId, order)),
+  };
+}

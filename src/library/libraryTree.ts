@@ -1,0 +1,127 @@
+import {
+  compareSortIndex,
+  type Folder,
+  type FolderTint,
+  type Layout,
+  type Notebook,
+} from './layout';
+import { createSearch, type Search } from './searchText';
+
+/** The children of a folder or of the top level, in order, without the archived ones. */
+export interface TreeNode {
+  subfolders: FolderNode[];
+  notebooks: Notebook[];
+}
+
+export interface FolderNode extends TreeNode {
+  folder: Folder;
+  /** The folder names from the top level down to this one. */
+  path: string[];
+  /** The tint of the top-level ancestor. */
+  tint: FolderTint;
+  /** Includes the notebooks of `subfolders`. */
+  notebookCount: number;
+  /** The folder or one of its ancestors is archived. */
+  isInArchive: boolean;
+}
+
+/** A read-only index of a `Layout`, without its missing notebooks. */
+export interface LibraryTree extends TreeNode {
+  /** Every folder, each parent before its children. */
+  folderNodes: ReadonlyMap<string, FolderNode>;
+  archivedFolders: FolderNode[];
+  archivedNotebooks: Notebook[];
+  /** Both searches include the archive. */
+  searchFolders: Search<FolderNode>;
+  searchNotebooks: Search<Notebook>;
+}
+
+function groupByParent<Item extends Folder | Notebook>(
+  items: ReadonlyMap<string, Item>,
+  getParentId: (item: Item) => string | null,
+): Map<string | null, Item[]> {
+  const groups = new Map<string | null, Item[]>();
+  items.forEach(item => {
+    const parentId = getParentId(item);
+    const group = groups.get(parentId);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(parentId, [item]);
+    }
+  });
+  groups.forEach(group => group.sort(compareSortIndex));
+  return groups;
+}
+
+export function buildLibraryTree(layout: Layout): LibraryTree {
+  const foldersByParent = groupByParent(layout.folders, folder => folder.parentId);
+  const notebooksByParent = groupByParent(layout.notebooks, notebook => notebook.folderId);
+  const folderNodes = new Map<string, FolderNode>();
+  const archivedFolders: FolderNode[] = [];
+  const archivedNotebooks: Notebook[] = [];
+  const allNotebooks: Notebook[] = [];
+
+  function addChildren(node: TreeNode, parent: FolderNode | null): void {
+    const parentId = parent?.folder.id ?? null;
+    foldersByParent.get(parentId)?.forEach(folder => {
+      (folder.archived ? archivedFolders : node.subfolders).push(buildFolderNode(folder, parent));
+    });
+    notebooksByParent.get(parentId)?.forEach(notebook => {
+      if (!notebook.isMissing) {
+        (notebook.archived ? archivedNotebooks : node.notebooks).push(notebook);
+        allNotebooks.push(notebook);
+      }
+    });
+  }
+
+  function buildFolderNode(folder: Folder, parent: FolderNode | null): FolderNode {
+    const node: FolderNode = {
+      folder,
+      path: (parent?.path ?? []).concat(folder.name),
+      tint: parent?.tint ?? folder.tint,
+      isInArchive: folder.archived || (parent?.isInArchive ?? false),
+      subfolders: [],
+      notebooks: [],
+      notebookCount: 0,
+    };
+    folderNodes.set(folder.id, node);
+    addChildren(node, node);
+    node.notebookCount = node.subfolders.reduce(
+      (count, subfolder) => count + subfolder.notebookCount,
+      node.notebooks.length,
+    );
+    return node;
+  }
+
+  const topLevel: TreeNode = { subfolders: [], notebooks: [] };
+  addChildren(topLevel, null);
+  return {
+    ...topLevel,
+    folderNodes,
+    archivedFolders,
+    archivedNotebooks,
+    searchFolders: createSearch(
+      () => [...folderNodes.values()],
+      node => node.folder.name,
+    ),
+    searchNotebooks: createSearch(
+      () => allNotebooks,
+      notebook => notebook.title,
+    ),
+  };
+}
+
+export function findFolderNode(tree: LibraryTree, folderId: string | null): FolderNode | undefined {
+  return folderId === null ? undefined : tree.folderNodes.get(folderId);
+}
+
+/** Returns whether the notebook is archived, or inside an archived folder. */
+export function isNotebookInArchive(tree: LibraryTree, notebook: Notebook): boolean {
+  return notebook.archived || (findFolderNode(tree, notebook.folderId)?.isInArchive ?? false);
+}
+
+/** Returns the notebooks under `node` in display order: those of its subfolders, then its own. */
+export function listNotebooks(node: TreeNode): Notebook[] {
+  return node.subfolders.flatMap(listNotebooks).concat(node.notebooks);
+}
