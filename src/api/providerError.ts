@@ -44,3 +44,7 @@ export class ProviderError extends Error {
     this.retryAfterMs = details.retryAfterMs ?? null;
   }
 }
+
+export function hasErrorCode(error: unknown, code: ProviderErrorCode): boolean {
+  return error instanceof ProviderError && error.code === code;
+}
