@@ -1,0 +1,61 @@
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import styled from 'styled-components/native';
+import { layout, radii } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Touchable } from './Touchable';
+import { useTextInputTheme } from './useTextInputTheme';
+
+interface SearchFieldProps {
+  value: string;
+  placeholder: string;
+  onChangeText: (value: string) => void;
+  /** Inside a bottom sheet, pass `SheetTextInput`. */
+  Input?: ComponentType<TextInputProps>;
+  style?: StyleProp<ViewStyle>;
+}
+
+const Container = styled(Row)`
+  min-height: ${layout.minTargetSize}px;
+  padding-left: 14px;
+  border-radius: ${radii.pill}px;
+  background-color: ${({ theme }) => theme.colors.controlFill};
+`;
+
+const ClearButton = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  width: ${layout.minTargetSize}px;
+  height: ${layout.minTargetSize}px;
+  border-radius: ${radii.pill}px;
+`;
+
+export function SearchField({
+  Input = TextInput,
+  style,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const themeProps = useTextInputTheme();
+  return (
+    <Container $gap={8} style={style}>
+      <Icon name="search-outline" size={18} color="textSubtle" />
+      <Input
+        {...themeProps}
+        {...inputProps}
+        role="searchbox"
+        aria-label={inputProps.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {inputProps.value !== '' && (
+        <ClearButton aria-label={t('common.clearText')} onPress={() => inputProps.onChangeText('')}>
+          <Icon name="close-circle" size={18} color="textSubtle" />
+        </ClearButton>
+      )}
+    </Container>
+  );
+}

@@ -1,0 +1,101 @@
+import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import styled from 'styled-components/native';
+import { Fill } from '../layout';
+import { useBackHandler } from '../useBackHandler';
+
+interface OverlayStack {
+  /** Ids of the open overlays, topmost last. */
+  openIds: string[];
+  setOpenIds: Dispatch<SetStateAction<string[]>>;
+  isSuspended: boolean;
+}
+
+const OverlayStackContext = createContext<OverlayStack>({
+  openIds: [],
+  setOpenIds: () => undefined,
+  isSuspended: false,
+});
+
+const Layer = styled.View<{ $zIndex?: number; $isTouchable?: boolean }>`
+  position: absolute;
+  top: 0px;
+  right: 0px;
+  bottom: 0px;
+  left: 0px;
+  z-index: ${({ $zIndex = 0 }) => $zIndex};
+  pointer-events: ${({ $isTouchable = true }) => ($isTouchable ? 'box-none' : 'none')};
+`;
+
+interface OverlayHostProps {
+  /** Keeps the overlays, with their input, below the screens, as while the Paywall is open. */
+  isSuspended: boolean;
+  children: ReactNode;
+}
+
+/** Renders sheets, dialogs and menus above `children`, which screen readers then skip. */
+export function OverlayHost({ isSuspended, children }: OverlayHostProps): ReactElement {
+  const [openIds, setOpenIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ openIds, setOpenIds, isSuspended }), [openIds, isSuspended]);
+  return (
+    <OverlayStackContext value={stack}>
+      <PortalProvider shouldAddRootHost={false}>
+        <Fill aria-hidden={openIds.length > 0 && !isSuspended} collapsable={false}>
+          {children}
+        </Fill>
+        <Layer $zIndex={isSuspended ? -1 : 1} collapsable={false}>
+          <PortalHost name="root" />
+        </Layer>
+      </PortalProvider>
+    </OverlayStackContext>
+  );
+}
+
+interface OverlayProps {
+  /** `false` while the closing animation runs. */
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * `children` render in the `OverlayHost` one commit later. A text input whose state lives outside
+ * them drops keystrokes, so keep that state in a component inside.
+ */
+export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactElement {
+  const id = useId();
+  const { openIds, setOpenIds, isSuspended } = useContext(OverlayStackContext);
+  const isTopmost = isOpen && !isSuspended && openIds[openIds.length - 1] === id;
+  useEffect(() => {
+    if (isOpen) {
+      setOpenIds(ids => [...ids, id]);
+      return () => setOpenIds(ids => ids.filter(openId => openId !== id));
+    }
+  }, [id, isOpen, setOpenIds]);
+  useBackHandler(isTopmost, onClose);
+  return (
+    <Portal name={id}>
+      <Layer
+        key={id}
+        aria-hidden={!isTopmost}
+        accessibilityViewIsModal={isTopmost}
+        onAccessibilityEscape={onClose}
+        $isTouchable={isOpen}
+        $zIndex={isOpen ? openIds.indexOf(id) + 1 : 0}
+      >
+        {children}
+      </Layer>
+    </Portal>
+  );
+}
