@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { PickedFile } from '../../platform/documents';
+import type { Duplicate } from '../queue/importQueue';
+import type { JobContent } from '../queue/job';
 import type { Draft, DraftContent } from './draft';
 
 export interface DraftsState {
@@ -11,6 +13,8 @@ export interface DraftsState {
   sendingDraftIds: string[];
   /** Set when files arrive that the plan cannot send, until `dismissUpgradePrompt`. */
   isUpgradePromptPending: boolean;
+  /** The latest change is in memory only. */
+  didLastWriteFail: boolean;
   /** Shares since launch that were damaged or above a limit. */
   rejectedShareCount: number;
 }
@@ -21,6 +25,11 @@ export interface SendAllResult {
   sentDraftCount: number;
   /** Drafts that need a correction before they can be sent. */
   keptDraftCount: number;
+}
+
+export interface DraftDuplicate {
+  content: JobContent;
+  location: Duplicate['location'];
 }
 
 /** The unsent content of one account. */
@@ -35,8 +44,8 @@ export interface Drafts {
   stop(): void;
 
   /** Shows the newest draft (for `notebookRemoteId`, if given), or else an empty one. */
-  openPanel(options?: { notebookRemoteId?: string }): void;
-  /** Shows a new draft with `files`. Resolves when they are copied. */
+  openPanel(options?: { notebookRemoteId?: string | null }): void;
+  /** Shows a new draft with `files`, if there are any. Settles as `attachFiles`. */
   openPanelWithFiles(files: PickedFile[]): Promise<void>;
   openDraft(draftId: string): void;
   openEmptyDraft(): void;
@@ -47,16 +56,19 @@ export interface Drafts {
   editDraft(draftId: string, edit: DraftEdit): void;
   /** Adds pasted text to the text, title and links. Throws `DraftError`. */
   pasteText(draftId: string, text: string): void;
-  /** Resolves when the files are copied. A file that fails gets a status. Rejects with `DraftError`. */
+  /** Resolves when each file is copied or has a failure status. Rejects with `DraftError`. */
   attachFiles(draftId: string, files: PickedFile[]): Promise<void>;
   removeAttachment(draftId: string, attachmentId: string): void;
   discardDraft(draftId: string): Promise<void>;
 
   /**
-   * Persists the draft's jobs, then removes the draft and closes its panel. Rejects with
-   * `ProRequiredError`, `DraftError` or a storage error, and then the draft is unchanged.
+   * Persists the draft's jobs, then removes the draft and closes its panel. Resolves to `false` if
+   * another call is sending it or has sent it. Rejects with `ProRequiredError`, `DraftError` or a
+   * storage error, and then the draft is unchanged.
    */
-  sendDraft(draftId: string, notebookRemoteId: string): Promise<void>;
+  sendDraft(draftId: string, notebookRemoteId: string): Promise<boolean>;
   /** Sends every valid draft, oldest first. Rejects with `ProRequiredError` before sending any. */
   sendAllDrafts(notebookRemoteId: string): Promise<SendAllResult>;
+  /** Returns the sources of `draft` that the notebook or its queued jobs already have. */
+  findDuplicates(draft: Draft, notebookRemoteId: string): Promise<DraftDuplicate[]>;
 }

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import type { FileSystem } from '../../platform/fileSystem';
+import { SHARE_MANIFEST_FILE_NAME, type ShareManifest } from '../../platform/pendingShares';
+import { deriveTitle } from './deriveTitle';
+import {
+  isBlank,
+  MAX_ATTACHMENT_COUNT,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  type DraftContent,
+} from './draft';
+import { parseSharedText } from './parseSharedText';
+
+/** `MAX_TEXT_LENGTH` characters of up to 3 bytes each, with room for the other fields. */
+const MAX_MANIFEST_BYTE_COUNT = 4 * MAX_TEXT_LENGTH;
+
+const manifestSchema: z.ZodType<ShareManifest> = z.object({
+  version: z.literal(1),
+  createdAt: z.number(),
+  title: z.string().nullable(),
+  texts: z.array(z.string()).refine(texts => texts.join('\n').length <= MAX_TEXT_LENGTH),
+  files: z
+    .array(
+      z.object({
+        // One path segment, so that it cannot name a file outside the share's directory.
+        storedName: z
+          .string()
+          .regex(/^[\w-][\w.-]*$/)
+          .nullable(),
+        displayName: z.string().nullable(),
+        mimeType: z.string().nullable(),
+        failure: z.enum(['tooLarge', 'diskFull', 'unreadable']).nullable(),
+      }),
+    )
+    .max(MAX_ATTACHMENT_COUNT),
+});
+const newerManifestSchema = z.object({ version: z.number().gt(1) });
+
+export type ManifestResult =
+  { kind: 'valid'; manifest: ShareManifest } | { kind: 'missing' | 'invalid' | 'newerVersion' };
+
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Rejects only if the file cannot be read, which may be temporary. */
+export async function readShareManifest(
+  fileSystem: FileSystem,
+  shareDirectory: string,
+): Promise<ManifestResult> {
+  const path = `${shareDirectory}/${SHARE_MANIFEST_FILE_NAME}`;
+  const byteCount = await fileSystem.getFileSize(path);
+  if (byteCount === null) {
+    return { kind: 'missing' };
+  }
+  if (byteCount > MAX_MANIFEST_BYTE_COUNT) {
+    return { kind: 'invalid' };
+  }
+  const value = parseJson(await fileSystem.readText(path));
+  const result = manifestSchema.safeParse(value);
+  if (result.success) {
+    return { kind: 'valid', manifest: result.data };
+  }
+  return { kind: newerManifestSchema.safeParse(value).success ? 'newerVersion' : 'invalid' };
+}
+
+/** Returns the title, text and links of a share. */
+export function parseShareContent({ title, texts }: ShareManifest): DraftContent {
+  // iOS can deliver one link both as text and as a URL.
+  const content = parseSharedText([...new Set(texts.map(text => text.trim()))].join('\n'));
+  const subject = deriveTitle(title ?? '', MAX_TITLE_LENGTH);
+  const hasTitledSource = !isBlank(content.text) || content.linkField !== '';
+  const isSubjectLink = /^https?:\/\/\S+$/i.test(subject);
+  return content.title === '' && hasTitledSource && !isSubjectLink
+    ? { ...content, title: subject }
+    : content;
+}
