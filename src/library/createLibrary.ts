@@ -4,7 +4,9 @@ import type { PlanLimits } from '../billing/planLimits';
 import type { Unsubscribe } from '../platform/deviceServices';
 import type { Services } from '../platform/services';
 import type { AccountStorage } from '../storage/accountStorage';
+import { previewCollections, type CollectionPreview } from './collections';
 import { createLayoutEditor, type LayoutEditor } from './layoutEditor';
+import { createLayoutTransfer, type LayoutTransfer } from './layoutTransfer';
 import { createInitialState, deriveLayoutState, type LibraryStore } from './libraryState';
 import { createLibraryStorage } from './libraryStorage';
 import { createNotebookCreator } from './notebookCreation';
@@ -13,7 +15,7 @@ import { createNotebookSync, type NotebookSync } from './notebookSync';
 const MAX_RECENT_NOTEBOOK_COUNT = 10;
 
 /** The folders and cached notebooks of one account. Every change is written to storage at once. */
-export interface Library extends LayoutEditor, NotebookSync {
+export interface Library extends LayoutEditor, LayoutTransfer, NotebookSync {
   store: LibraryStore;
   load(): Promise<void>;
   /** Refreshes now, and on each reconnect, sign-in and return to the foreground. */
@@ -23,6 +25,8 @@ export interface Library extends LayoutEditor, NotebookSync {
   save(): Promise<void>;
   /** Resolves to the notebook's `remoteId`. Rejects with `NotebookCreationError`. */
   createNotebook(title: string): Promise<string>;
+  /** Reads the provider's collections. Rejects with `ProviderError`. */
+  loadCollections(): Promise<CollectionPreview[]>;
   recordNotebookUse(notebookRemoteId: string): void;
   setDefaultNotebook(notebookRemoteId: string | null): void;
   setFoldersExpanded(folderIds: string[], isExpanded: boolean): void;
@@ -85,6 +89,11 @@ export function createLibrary(options: LibraryOptions): Library {
 
   return {
     ...createLayoutEditor({ services, store, getPlanLimits }),
+    ...createLayoutTransfer({
+      services,
+      accountDirectory: storage.directory,
+      getLayout: store.getState,
+    }),
     ...sync,
     store,
     save,
@@ -113,6 +122,11 @@ export function createLibrary(options: LibraryOptions): Library {
       const notebook = await createRemoteNotebook(title);
       sync.applyRemoteNotebook(notebook);
       return notebook.remoteId;
+    },
+
+    async loadCollections() {
+      const [collections] = await Promise.all([provider.listCollections(), sync.refresh()]);
+      return previewCollections(store.getState(), collections, getPlanLimits());
     },
 
     recordNotebookUse(notebookRemoteId) {

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { PLAN_LIMITS, ProRequiredError, type PlanLimits } from '../billing/planLimits';
 import { findFolder, getFolderChain, type Folder, type Layout } from './layout';
 
@@ -33,6 +33,11 @@ export function isValidFolderName(name: string): boolean {
     return false;
   }
   return text.length <= MAX_FOLDER_NAME_LENGTH || countGraphemes(text) <= MAX_FOLDER_NAME_LENGTH;
+}
+
+export function truncateFolderName(name: string): string {
+  const graphemes = [...splitGraphemes(normalizeFolderName(name))];
+  return graphemes.slice(0, MAX_FOLDER_NAME_LENGTH).join('').trim();
 }
 
 /** Returns the normalized name, or throws `FolderRuleError`. */

@@ -85,6 +85,12 @@ export function isFolderInArchive(layout: Layout, folderId: string | null): bool
   return getFolderChain(layout, folderId).some(folder => folder.archived);
 }
 
+/** Returns the tint for a new folder, cycling through the colored ones. */
+export function suggestTint(layout: Layout): FolderTint {
+  const colors = FOLDER_TINTS.filter(tint => tint !== 'gray');
+  return colors[layout.folders.size % colors.length] ?? 'gray';
+}
+
 export function compareSortIndex(first: Folder | Notebook, second: Folder | Notebook): number {
   return first.sortIndex - second.sortIndex;
 }

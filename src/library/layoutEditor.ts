@@ -1,8 +1,10 @@
 import type { PlanLimits } from '../billing/planLimits';
 import type { Services } from '../platform/services';
+import { applyCollections, type CollectionPreview } from './collections';
 import { assertCanCreateFolder } from './folderRules';
 import { putRecords, type Destination, type ItemRef, type Layout, type SortOrder } from './layout';
 import * as edits from './layoutEdits';
+import { addUnknownNotebooks, applyLayoutFile, type LayoutFile } from './layoutFile';
 import { deriveLayoutState, type LibraryStore } from './libraryState';
 import { revertEdit } from './revertEdit';
 
@@ -26,6 +28,8 @@ export interface LayoutEditor {
   restoreItems(items: ItemRef[]): Undo;
   /** `null` sorts the top level. */
   sortFolder(folderId: string | null, order: SortOrder): Undo;
+  applyCollections(previews: CollectionPreview[]): Undo;
+  importLayout(file: LayoutFile): Undo;
 }
 
 interface LayoutEditorOptions {
@@ -46,12 +50,19 @@ export function createLayoutEditor(options: LayoutEditorOptions): LayoutEditor {
     store.setState(deriveLayoutState(putRecords(layout, { folders })));
   }
 
-  function applyEdit(edit: (layout: Layout) => Layout): Undo {
-    const before = store.getState();
+  function applyEdit(edit: (layout: Layout) => Layout, before: Layout = store.getState()): Undo {
     commitLayout(edit(before));
     const after = store.getState();
     return () =>
       commitLayout(revertEdit({ before, after, current: store.getState() }, getPlanLimits()));
+  }
+
+  function getCreationOptions(): { limits: PlanLimits; createId: () => string; createdAt: number } {
+    return {
+      limits: getPlanLimits(),
+      createId: services.createId,
+      createdAt: services.clock.getTime(),
+    };
   }
 
   return {
@@ -72,5 +83,12 @@ export function createLayoutEditor(options: LayoutEditorOptions): LayoutEditor {
     archiveItems: items => applyEdit(layout => edits.archiveItems(layout, items)),
     restoreItems: items => applyEdit(layout => edits.restoreItems(layout, items)),
     sortFolder: (folderId, order) => applyEdit(layout => edits.sortFolder(layout, folderId, order)),
+    applyCollections: previews =>
+      applyEdit(layout => applyCollections(layout, previews, getCreationOptions())),
+    importLayout: file =>
+      applyEdit(
+        layout => applyLayoutFile(layout, file, getCreationOptions()),
+        addUnknownNotebooks(store.getState(), file),
+      ),
   };
 }

@@ -24,7 +24,7 @@ export interface LayoutHistory {
 }
 
 /** Returns the records that the edit changed, reverting each group that no later edit changed. */
-function revertRecords<Item>(
+function revertRecords<Item extends object>(
   history: LayoutHistory,
   getRecords: (layout: Layout) => ReadonlyMap<string, Item>,
   fieldGroups: Array<Array<keyof Item>>,
@@ -36,7 +36,7 @@ function revertRecords<Item>(
     if (before === after || !after || !current) {
       return;
     }
-    const record = { ...current };
+    const record: Item = { ...current };
     fieldGroups
       .filter(fields => fields.every(field => current[field] === after[field]))
       .flat()
