@@ -37,7 +37,8 @@ const attemptSchema = z.object({
   title: z.string(),
   /** The notebooks that had `title` before the request. */
   existingRemoteIds: z.array(z.string()),
-  startedAt: z.number(),
+  /** When the request was about to be sent, or when it failed. */
+  updatedAt: z.number(),
   canCommitLate: z.boolean(),
 });
 type Attempt = z.infer<typeof attemptSchema>;
@@ -60,7 +61,7 @@ export function createNotebookCreator(
   const { clock, networkMonitor, provider, records, getState } = options;
   const runSerially = createSerialExecutor();
 
-  const getAge = (attempt: Attempt): number => Math.abs(clock.getTime() - attempt.startedAt);
+  const getAge = (attempt: Attempt): number => Math.abs(clock.getTime() - attempt.updatedAt);
 
   async function readAttempts(): Promise<Attempt[]> {
     const attempts = await records.readRecord(RECORD_KEY, z.array(attemptSchema));
@@ -98,7 +99,11 @@ export function createNotebookCreator(
       await storeAttempt(attempt.title, null);
       throw new NotebookCreationError(isOverLimit ? 'limitReached' : 'failed');
     }
-    await storeAttempt(attempt.title, { ...attempt, canCommitLate: !error.isSettled });
+    await storeAttempt(attempt.title, {
+      ...attempt,
+      updatedAt: clock.getTime(),
+      canCommitLate: !error.isSettled,
+    });
     for (const delayMs of LOOKUP_DELAYS_MS) {
       await waitForDelay(clock, delayMs);
       const notebook = await findCreatedNotebook(attempt).catch(() => undefined);
@@ -113,7 +118,7 @@ export function createNotebookCreator(
     const existingRemoteIds = (await provider.listNotebooks())
       .filter(notebook => notebook.title === title)
       .map(notebook => notebook.remoteId);
-    const attempt = { title, existingRemoteIds, startedAt: clock.getTime(), canCommitLate: true };
+    const attempt = { title, existingRemoteIds, updatedAt: clock.getTime(), canCommitLate: true };
     await storeAttempt(title, attempt);
     return provider.createNotebook(title).catch(error => recoverFromFailure(attempt, error));
   }

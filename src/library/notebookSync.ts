@@ -10,6 +10,8 @@ export interface NotebookSync {
   /** Updates the cache from a notebook that was just read or created. */
   applyRemoteNotebook(notebook: RemoteNotebook): void;
   countAddedSource(notebookRemoteId: string): void;
+  /** Returns the addresses of the notebook's link sources, as last read since launch. */
+  getSourceUrls(notebookRemoteId: string): string[];
 }
 
 interface NotebookSyncOptions {
@@ -21,6 +23,7 @@ interface NotebookSyncOptions {
 export function createNotebookSync({ clock, provider, store }: NotebookSyncOptions): NotebookSync {
   /** The notebooks updated since the running refresh began. */
   const newerRemoteIds = new Set<string>();
+  const sourceUrlsByNotebook = new Map<string, string[]>();
   let runningRefresh: Promise<void> | null = null;
 
   function commitLayout(layout: Layout): void {
@@ -29,11 +32,19 @@ export function createNotebookSync({ clock, provider, store }: NotebookSyncOptio
     }
   }
 
+  function storeSourceUrls(notebook: RemoteNotebook): void {
+    const urls = notebook.sources.flatMap(
+      source => (source.status !== 'failed' && source.url) || [],
+    );
+    sourceUrlsByNotebook.set(notebook.remoteId, urls);
+  }
+
   async function refreshNotebooks(): Promise<void> {
     newerRemoteIds.clear();
     store.setState({ refreshStatus: 'refreshing' });
     try {
       const remoteNotebooks = await provider.listNotebooks();
+      remoteNotebooks.forEach(storeSourceUrls);
       // The list is merged into the current state, which has the edits made during the request.
       commitLayout(mergeNotebookList(store.getState(), remoteNotebooks, newerRemoteIds));
       store.setState({ refreshStatus: 'idle', lastSyncedAt: clock.getTime() });
@@ -62,8 +73,11 @@ export function createNotebookSync({ clock, provider, store }: NotebookSyncOptio
 
     applyRemoteNotebook(notebook) {
       newerRemoteIds.add(notebook.remoteId);
+      storeSourceUrls(notebook);
       commitLayout(mergeRemoteNotebooks(store.getState(), [notebook]));
     },
+
+    getSourceUrls: notebookRemoteId => sourceUrlsByNotebook.get(notebookRemoteId) ?? [],
 
     countAddedSource(notebookRemoteId) {
       const state = store.getState();
