@@ -33,7 +33,7 @@ function readPageValue(html: string, key: string): string | null {
   }
 }
 
-/** Returns `null` if `html` has no CSRF token, as on the signed-out landing page. */
+/** Returns `null` if `html` lacks one of the values, as on the signed-out landing page. */
 export function parsePageTokens(html: string): PageTokens | null {
   const csrfToken = readPageValue(html, 'SNlM0e');
   const sessionId = readPageValue(html, 'FdrFJe');

@@ -16,6 +16,16 @@ import {
   readTimestamp,
 } from './wireValues';
 
+/** Rows that may have moved to another index must not read as an empty list. */
+function readRows(result: unknown, index: number, valueName: string): readonly unknown[] {
+  const fields = readArray(result, valueName);
+  const rows = fields[index] ?? null;
+  if (rows === null && fields.some(Array.isArray)) {
+    throw createShapeError(valueName);
+  }
+  return readList(rows, valueName);
+}
+
 /** An unknown code reads as `editor`: a write is attempted, and the provider decides. */
 function readRole(code: unknown): NotebookRole {
   if (code === 1) {
@@ -60,12 +70,7 @@ export function parseNotebookRow(value: unknown): RemoteNotebook {
 
 /** An empty account is `[]`, `[[]]` or `[null]`. Any other unreadable `result` throws. */
 export function parseNotebookList(result: unknown): RemoteNotebook[] {
-  const fields = readArray(result, 'The notebook list');
-  if (fields[0] === null && fields.some(Array.isArray)) {
-    // The rows may have moved to another index, which must not read as an empty account.
-    throw createShapeError('The notebook list');
-  }
-  return readList(fields[0], 'The notebook list').map(parseNotebookRow);
+  return readRows(result, 0, 'The notebook list').map(parseNotebookRow);
 }
 
 /** Parses the result of get notebook. */
@@ -105,6 +110,5 @@ function parseCollectionRow(value: unknown): RemoteCollection {
 }
 
 export function parseCollectionList(result: unknown): RemoteCollection[] {
-  const rows = readArray(result, 'The collection list')[1];
-  return readList(rows, 'The collection list').map(parseCollectionRow);
+  return readRows(result, 1, 'The collection list').map(parseCollectionRow);
 }

@@ -146,8 +146,9 @@ export function createProviderSession(options: ProviderSessionOptions): Provider
   }
 
   async function replaceTokens(refusedTokens: PageTokens): Promise<PageTokens> {
-    let currentTokens = await (pendingRefresh ?? tokens ?? refusedTokens);
-    // Different tokens mean that another call has already recovered the session.
+    let currentTokens = tokens ?? refusedTokens;
+    // Different tokens mean that another call has already recovered the session. This loops
+    // because the refresh that it joins can be a rotation alone.
     while (currentTokens === refusedTokens) {
       currentTokens = await shareRefresh(recoverSession);
     }
