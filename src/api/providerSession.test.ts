@@ -19,7 +19,7 @@ describe('requests per call', () => {
     const { services, getOperations } = await createSignedInAccount();
     const client = (await loadAccount(services)).getClient();
     await Promise.all([client.listNotebooks(), client.getLimits()]);
-    expect(getOperations()).toEqual(['bootstrap', 'listNotebooks', 'getLimits']);
+    expect(getOperations()).toEqual(['bootstrap', 'listNotebooks', 'getSettings']);
   });
 });
 
