@@ -1,0 +1,60 @@
+import {
+  NodeHtmlMarkdown,
+  type TranslatorConfig,
+  type TranslatorConfigFactory,
+} from 'node-html-markdown';
+import { escapeInlineText, formatLinkTarget, INLINE_SYNTAX_PATTERN } from './markdownSyntax';
+import { resolveWebUrl } from './webUrl';
+
+/** Converts the HTML of one paragraph, heading or table cell. */
+export type ConvertInline = (html: string) => string;
+
+type ConverterNode = Parameters<TranslatorConfigFactory>[0]['node'];
+
+function readAttribute(node: ConverterNode, name: string): string {
+  return ('getAttribute' in node && node.getAttribute(name)) || '';
+}
+
+/** Delimiters must touch the text, so white space at the ends of `content` stays outside them. */
+function wrapText(content: string, prefix: string, suffix: string): string {
+  const text = content.trim();
+  return text === '' ? content : content.replace(text, () => prefix + text + suffix);
+}
+
+/** The converter's own emphasis deletes delimiter characters from nested code and URLs. */
+function createEmphasisTranslator(delimiter: string): TranslatorConfig {
+  return { postprocess: ({ content }) => wrapText(content, delimiter, delimiter) };
+}
+
+export function createInlineConverter(baseUrl: string, checkDeadline: () => void): ConvertInline {
+  const converter = new NodeHtmlMarkdown(
+    {
+      globalEscape: [INLINE_SYNTAX_PATTERN, '\\$&'],
+      lineStartEscape: [/^( ?)(?:([>#=|])|(\d*)([-+.)])(?=[ -]|$))/, '$1$3\\$2$4'],
+      maxConsecutiveNewlines: 0,
+    },
+    {
+      'strong,b': createEmphasisTranslator('**'),
+      'em,i': createEmphasisTranslator('*'),
+      'del,s,strike': createEmphasisTranslator('~~'),
+      a: ({ node }) => {
+        checkDeadline();
+        const href = readAttribute(node, 'data-href');
+        const url = href && resolveWebUrl(href, baseUrl);
+        return url
+          ? { postprocess: ({ content }) => wrapText(content, '[', `]${formatLinkTarget(url)}`) }
+          : {};
+      },
+      img: ({ node }) => {
+        const description = readAttribute(node, 'alt').replace(/\s+/g, ' ').trim();
+        const source = readAttribute(node, 'data-src');
+        // A text source cannot show an image, so one without a description adds nothing.
+        const url = description && source && resolveWebUrl(source, baseUrl);
+        return url
+          ? { content: `![${escapeInlineText(description)}]${formatLinkTarget(url)}` }
+          : { ignore: true };
+      },
+    },
+  );
+  return html => converter.translate(html).trim();
+}

@@ -1,0 +1,18 @@
+/** Characters that can start inline Markdown, raw HTML or an entity. `snake_case` cannot. */
+export const INLINE_SYNTAX_PATTERN =
+  /[\\`*[\]]|<(?!\s)|&(?=#?\w+;)|~(?=~)|_(?![a-z\d])|(?<![a-z\d])_/gi;
+
+export function escapeInlineText(text: string): string {
+  return text.replace(INLINE_SYNTAX_PATTERN, '\\$&');
+}
+
+/** `url` must be serialized by the URL parser, which percent-encodes spaces and angle brackets. */
+export function formatLinkTarget(url: string): string {
+  return `(${url.replace(/[\\()]/g, '\\$&')})`;
+}
+
+/** Returns a run of backticks that is longer than every run in `code`. */
+export function createCodeDelimiter(code: string, minLength: number): string {
+  const runs: string[] = code.match(/`+/g) ?? [];
+  return '`'.repeat(runs.reduce((length, run) => Math.max(length, run.length + 1), minLength));
+}

@@ -1,0 +1,146 @@
+import { Parser } from 'htmlparser2';
+import { ArticleError } from './articleError';
+import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH } from './articleLimits';
+import { isSkippedElement } from './elementFilter';
+import type { ExtractionMonitor } from './extractionMonitor';
+import { PageNode, type NodeOwner } from './pageNode';
+import { stripNonContent } from './stripNonContent';
+
+const PARSE_CHUNK_LENGTH = 32_768;
+const ROOT_TAGS = new Set(['html', 'head', 'body']);
+const METADATA_TAGS = new Set(['title', 'meta', 'base', 'script']);
+const KEPT_ATTRIBUTES = new Set([
+  ...['class', 'id', 'role', 'rel', 'itemprop', 'itemtype', 'name', 'property', 'content', 'type'],
+  ...['alt', 'colspan', 'rowspan', 'start', 'datetime', 'data-lang', 'data-href', 'data-src'],
+]);
+
+/** The part of the DOM `Document` interface that Readability calls. */
+export class PageDocument implements NodeOwner {
+  readonly documentElement = this.createElement('html');
+  readonly firstChild = this.documentElement;
+  readonly head = this.createElement('head');
+  readonly body = this.createElement('body');
+  readonly checkDeadline: () => void;
+  hasPasswordField = false;
+
+  constructor(checkDeadline: () => void) {
+    this.checkDeadline = checkDeadline;
+    this.documentElement.appendChild(this.head);
+    this.documentElement.appendChild(this.body);
+  }
+
+  get title(): string {
+    return this.head.getElementsByTagName('title')[0]?.textContent ?? '';
+  }
+
+  createElement(tagName: string): PageNode {
+    return new PageNode(this, tagName.toUpperCase());
+  }
+
+  createTextNode(text: string): PageNode {
+    return new PageNode(this, '', text);
+  }
+
+  getElementsByTagName(tagName: string): PageNode[] {
+    return this.querySelectorAll(tagName);
+  }
+
+  querySelectorAll(selectors: string): PageNode[] {
+    return this.documentElement.querySelectorAll(selectors);
+  }
+
+  parseInto(parent: PageNode, html: string): void {
+    createParser(this, parent).end(html);
+  }
+}
+
+/** Rejects with `ArticleError` above the element or nesting limit. */
+export async function parsePage(html: string, monitor: ExtractionMonitor): Promise<PageDocument> {
+  const page = new PageDocument(monitor.checkDeadline);
+  const parser = createParser(page, page.body);
+  const content = stripNonContent(html);
+  for (let index = 0; index < content.length; index += PARSE_CHUNK_LENGTH) {
+    parser.write(content.slice(index, index + PARSE_CHUNK_LENGTH));
+    await monitor.yieldThread();
+  }
+  parser.end();
+  return page;
+}
+
+function createParser(page: PageDocument, root: PageNode): Parser {
+  // One entry per open tag: the node that receives its content, or `null` if it is skipped.
+  const ancestors: Array<PageNode | null> = [];
+  let parent: PageNode | null = root;
+  let pendingText = '';
+  let preDepth = 0;
+  let elementCount = 0;
+
+  function flushText(): void {
+    if (parent && pendingText !== '') {
+      const text = pendingText.replace(preDepth > 0 ? /\r\n?/g : /\s+/g, preDepth > 0 ? '\n' : ' ');
+      parent.appendChild(page.createTextNode(text));
+    }
+    pendingText = '';
+  }
+
+  return new Parser({
+    onopentag(name, attributes) {
+      flushText();
+      ancestors.push(parent);
+      checkLimits(++elementCount, ancestors.length);
+      preDepth += name === 'pre' ? 1 : 0;
+      if (parent && !ROOT_TAGS.has(name)) {
+        page.hasPasswordField ||= name === 'input' && attributes.type === 'password';
+        parent = isSkippedElement(name, attributes, parent)
+          ? null
+          : appendElement(page, parent, name, attributes);
+      }
+    },
+    ontext(text) {
+      pendingText += text;
+    },
+    onclosetag(name) {
+      flushText();
+      preDepth -= name === 'pre' ? 1 : 0;
+      parent = ancestors.pop() ?? null;
+    },
+    onend: flushText,
+  });
+}
+
+function checkLimits(elementCount: number, depth: number): void {
+  if (elementCount > MAX_ELEMENT_COUNT) {
+    throw new ArticleError('pageTooLarge', `Page has more than ${MAX_ELEMENT_COUNT} elements`);
+  }
+  if (depth > MAX_NESTING_DEPTH) {
+    throw new ArticleError('pageTooLarge', `Page nests more than ${MAX_NESTING_DEPTH} elements`);
+  }
+}
+
+function appendElement(
+  page: PageDocument,
+  parent: PageNode,
+  name: string,
+  attributes: Record<string, string>,
+): PageNode {
+  const element = page.createElement(name);
+  for (const attributeName in attributes) {
+    if (KEPT_ATTRIBUTES.has(attributeName)) {
+      element.setAttribute(attributeName, attributes[attributeName] ?? '');
+    }
+  }
+  // Readability resolves `href` and `src` with the global `URL`, which React Native implements
+  // incorrectly. It gets only fragment links, which it scores differently and leaves unchanged.
+  const { href, src } = attributes;
+  if (href !== undefined) {
+    element.setAttribute('data-href', href);
+  }
+  if (href?.startsWith('#')) {
+    element.setAttribute('href', href);
+  }
+  if (src !== undefined && !element.hasAttribute('data-src')) {
+    element.setAttribute('data-src', src.startsWith('data:') ? '' : src);
+  }
+  (METADATA_TAGS.has(name) ? page.head : parent).appendChild(element);
+  return element;
+}
