@@ -34,7 +34,8 @@ const DATABASE_NAME = 'sheaf';
 export function createNativeServices(): Services {
   const { fs } = ReactNativeBlobUtil;
   // Both are private and excluded from backups. On Android, `DocumentDir` is `Context.filesDir`.
-  const rootDirectory = Platform.OS === 'ios' ? fs.dirs.ApplicationSupportDir : fs.dirs.DocumentDir;
+  const rootDirectory =
+    Platform.OS === 'ios' ? `${fs.dirs.LibraryDir}/Application Support` : fs.dirs.DocumentDir;
   const resolvePath = (path: string) => `${rootDirectory}/data/${path}`;
   const fileOptions: FileSystemOptions = {
     fs,
