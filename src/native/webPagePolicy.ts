@@ -1,5 +1,5 @@
 import type { WebViewProps } from 'react-native-webview';
-import { SIGN_IN_URL } from '../api/providerUrls';
+import { isAccountsUrl } from '../api/providerUrls';
 
 const NO_LOCAL_ACCESS_PROPS = {
   allowFileAccess: false,
@@ -17,7 +17,7 @@ const SEPARATE_COOKIE_STORE_PROPS = { incognito: true, profile: 'isolated' } sat
 
 /** Only sign-in uses the default cookie store, which is the one that `WebCookieStore` can read. */
 export function getIsolationProps(initialUrl: string): WebViewProps {
-  return initialUrl === SIGN_IN_URL
+  return isAccountsUrl(initialUrl)
     ? NO_LOCAL_ACCESS_PROPS
     : { ...NO_LOCAL_ACCESS_PROPS, ...SEPARATE_COOKIE_STORE_PROPS };
 }
