@@ -1,5 +1,7 @@
 import { PROVIDER_SOURCE_LIMITS } from '../../settings/chunkLimits';
-import { FileError } from './fileError';
+import { FileError, type FileErrorCode } from './fileError';
+import { getMaxSplittableByteCount } from './pdf/pdfMemory';
+import { validatePdf } from './pdf/validatePdf';
 import {
   createPreparation,
   type Preparation,
@@ -7,32 +9,47 @@ import {
   type PreparedChunk,
 } from './preparation';
 import { normalizeText, splitText } from './prepareText';
+import { validateBinaryFile } from './validateBinaryFile';
 
 export type { PreparationOptions, PreparedChunk };
 
+function assertSizeAtMost(preparation: Preparation, maxByteCount: number, code: FileErrorCode) {
+  const { inputByteCount } = preparation;
+  if (inputByteCount > maxByteCount) {
+    throw new FileError(code, `inputByteCount ${inputByteCount} exceeds ${maxByteCount}`);
+  }
+}
+
+async function splitLargePdf(
+  preparation: Preparation,
+  maxByteCount: number,
+): Promise<PreparedChunk[]> {
+  const { isEncrypted } = await validatePdf(preparation);
+  const maxInputByteCount = getMaxSplittableByteCount(preparation.totalMemoryBytes, isEncrypted);
+  assertSizeAtMost(preparation, maxInputByteCount, 'tooLargeToSplit');
+  const { splitPdf } = await import('./pdf/splitPdf');
+  return splitPdf(preparation, { maxByteCount, isEncrypted });
+}
+
+async function prepareUnsplitFile(preparation: Preparation): Promise<PreparedChunk> {
+  const { format, inputPath: path, inputByteCount: byteSize } = preparation;
+  assertSizeAtMost(preparation, PROVIDER_SOURCE_LIMITS.maxByteCount, 'fileTooLarge');
+  if (format.splitMethod === 'text') {
+    return normalizeText(preparation);
+  }
+  await (format.splitMethod === 'pdf' ? validatePdf(preparation) : validateBinaryFile(preparation));
+  return { path, byteSize, characterCount: null, pageFrom: null, pageTo: null };
+}
+
 async function createChunks(preparation: Preparation): Promise<PreparedChunk[]> {
-  const { format, limits, inputPath, inputByteCount } = preparation;
+  const { format, limits, inputByteCount } = preparation;
   if (limits !== null && format.splitMethod === 'text') {
     return splitText(preparation, limits);
   }
-  if (inputByteCount > PROVIDER_SOURCE_LIMITS.maxByteCount) {
-    throw new FileError(
-      'fileTooLarge',
-      `inputByteCount ${inputByteCount} exceeds ${PROVIDER_SOURCE_LIMITS.maxByteCount}`,
-    );
+  if (limits !== null && format.splitMethod === 'pdf' && inputByteCount > limits.maxByteCount) {
+    return splitLargePdf(preparation, limits.maxByteCount);
   }
-  if (format.splitMethod === 'text') {
-    return [await normalizeText(preparation)];
-  }
-  return [
-    {
-      path: inputPath,
-      byteSize: inputByteCount,
-      characterCount: null,
-      pageFrom: null,
-      pageTo: null,
-    },
-  ];
+  return [await prepareUnsplitFile(preparation)];
 }
 
 /**

@@ -1,0 +1,17 @@
+import { BYTES_PER_MEGABYTE } from '../../../settings/chunkLimits';
+
+/** iOS ends an app at about half of the device's memory, and the app needs some for itself. */
+const USABLE_MEMORY_SHARE = 0.25;
+
+/** Peak memory per input byte, with a margin over the figures of the splitting benchmark. */
+const MEMORY_FACTOR = 1.5;
+const ENCRYPTED_MEMORY_FACTOR = 3;
+
+/** Hermes limits an ArrayBuffer to 4 GB and its whole heap to 3 GB. */
+const MAX_INPUT_BYTE_COUNT = 1000 * BYTES_PER_MEGABYTE;
+
+export function getMaxSplittableByteCount(totalMemoryBytes: number, isEncrypted: boolean): number {
+  const memoryFactor = isEncrypted ? ENCRYPTED_MEMORY_FACTOR : MEMORY_FACTOR;
+  const byteCount = Math.floor((totalMemoryBytes * USABLE_MEMORY_SHARE) / memoryFactor);
+  return Math.min(byteCount, MAX_INPUT_BYTE_COUNT);
+}
