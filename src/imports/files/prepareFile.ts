@@ -28,7 +28,7 @@ async function splitLargePdf(
   const maxInputByteCount = getMaxSplittableByteCount(preparation.totalMemoryBytes, isEncrypted);
   assertSizeAtMost(preparation, maxInputByteCount, 'tooLargeToSplit');
   const { splitPdf } = await import('./pdf/splitPdf');
-  return splitPdf(preparation, { maxByteCount, isEncrypted });
+  return splitPdf(preparation, maxByteCount);
 }
 
 async function prepareUnsplitFile(preparation: Preparation): Promise<PreparedChunk> {

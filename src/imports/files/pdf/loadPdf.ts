@@ -5,18 +5,15 @@ import {
   PDFHexString,
   PDFStream,
   PDFString,
-  type LoadOptions,
   type PDFContext,
   type PDFObject,
 } from '@cantoo/pdf-lib';
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { FileError } from '../fileError';
 import type { Preparation } from '../preparation';
+import { OBJECTS_PER_TICK, parsePdf } from './parsePdf';
 
 export const PDF_BLOCK_BYTE_COUNT = 1024 * 1024;
-
-/** The parser yields to the UI after this many objects. */
-const OBJECTS_PER_TICK = 100;
 
 async function readInput(preparation: Preparation, endFraction: number): Promise<Uint8Array> {
   const { fileSystem, inputPath, inputByteCount } = preparation;
@@ -43,20 +40,14 @@ function escapeStrings(object: PDFObject): PDFObject {
   return object;
 }
 
-async function parseObjects(bytes: Uint8Array, options: LoadOptions): Promise<PDFContext> {
-  const document = await PDFDocument.load(bytes, {
-    ...options,
+async function decryptPdf(bytes: Uint8Array, encryptedContext: PDFContext): Promise<PDFContext> {
+  const { context } = await PDFDocument.load(bytes, {
+    password: '',
     parseSpeed: OBJECTS_PER_TICK,
     updateMetadata: false,
   });
-  return document.context;
-}
-
-async function parseEncryptedObjects(bytes: Uint8Array): Promise<PDFContext> {
-  const context = await parseObjects(bytes, { password: '' });
-  // Only these have encrypted strings. The others are inside encrypted object streams.
-  const topLevelContext = await parseObjects(bytes, { ignoreEncryption: true });
-  for (const [ref] of topLevelContext.enumerateIndirectObjects()) {
+  // Only these objects had encrypted strings. The others were inside encrypted object streams.
+  for (const [ref] of encryptedContext.enumerateIndirectObjects()) {
     const object = context.lookup(ref);
     if (object !== undefined) {
       context.assign(ref, escapeStrings(object));
@@ -66,13 +57,11 @@ async function parseEncryptedObjects(bytes: Uint8Array): Promise<PDFContext> {
 }
 
 /** Returns the PDF's objects, decrypted. Progress runs from 0 to `endFraction`. */
-export async function loadPdf(
-  preparation: Preparation,
-  { isEncrypted, endFraction }: { isEncrypted: boolean; endFraction: number },
-): Promise<PDFContext> {
+export async function loadPdf(preparation: Preparation, endFraction: number): Promise<PDFContext> {
   const bytes = await readInput(preparation, endFraction);
   try {
-    return await (isEncrypted ? parseEncryptedObjects(bytes) : parseObjects(bytes, {}));
+    const context = await parsePdf(bytes);
+    return context.trailerInfo.Encrypt ? await decryptPdf(bytes, context) : context;
   } catch {
     throw new FileError('unreadable', 'The PDF cannot be parsed');
   }

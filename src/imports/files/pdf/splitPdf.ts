@@ -139,10 +139,9 @@ async function planChunks(
 /** Writes the input as PDFs of consecutive pages, each of at most `maxByteCount` bytes. */
 export async function splitPdf(
   preparation: Preparation,
-  { maxByteCount, isEncrypted }: { maxByteCount: number; isEncrypted: boolean },
+  maxByteCount: number,
 ): Promise<PreparedChunk[]> {
-  const context = await loadPdf(preparation, { isEncrypted, endFraction: LOADED_FRACTION });
-  const planner = new ChunkPlanner(context);
+  const planner = new ChunkPlanner(await loadPdf(preparation, LOADED_FRACTION));
   const plans = await planChunks(preparation, planner, maxByteCount);
   const totalByteCount = plans.reduce((sum, plan) => sum + plan.byteCount, 0);
   const chunks: PreparedChunk[] = [];
