@@ -24,6 +24,8 @@ export const JOB_ERROR_CODES = [
   /** The notebook does not show whether an add committed: "Not sure this arrived". */
   'unconfirmed',
   'pageUnreachable',
+  'pageNotFound',
+  /** The page has no article, or is too large to extract one from. */
   'noArticle',
   /** The article needs splitting, which the job's plan does not include. */
   'articleTooLong',

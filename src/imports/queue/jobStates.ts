@@ -7,8 +7,8 @@ import type { Job, JobState } from './job';
  * it does not need, and returns to `queued` whenever it has to wait.
  */
 export const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
-  // Waiting for its turn, the network, sign-in, Wi-Fi or a retry.
-  queued: ['converting', 'chunking', 'uploading', 'failed', 'cancelled'],
+  // Waiting for its turn, the network, sign-in, Wi-Fi, a retry or the outcome of an add.
+  queued: ['converting', 'chunking', 'uploading', 'done', 'failed', 'cancelled'],
   // Fetching a page and extracting its article.
   converting: ['chunking', 'uploading', 'queued', 'failed', 'cancelled'],
   // Checking a file and splitting it.
@@ -16,7 +16,8 @@ export const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
   // Sending chunks, or waiting until the provider has processed them.
   uploading: ['done', 'queued', 'failed', 'cancelled'],
   done: [],
-  failed: ['queued', 'cancelled'],
+  // The user retries it, or its last add turns out to have arrived.
+  failed: ['queued', 'uploading', 'done', 'cancelled'],
   cancelled: ['queued'],
 };
 
@@ -29,4 +30,9 @@ export function assertTransition(fromState: JobState, toState: JobState): void {
 /** An active job continues without the user. */
 export function isJobActive({ state }: Job): boolean {
   return state !== 'done' && state !== 'failed' && state !== 'cancelled';
+}
+
+/** The job is being worked on, as opposed to waiting or finished. */
+export function isJobRunning(job: Job): boolean {
+  return isJobActive(job) && job.state !== 'queued';
 }

@@ -1,3 +1,37 @@
+import type { JobErrorCode } from './job';
+
 export const RETRY_DELAYS_MS: readonly number[] = [10_000, 60_000, 300_000];
 
 export const MAX_RETRY_COUNT = RETRY_DELAYS_MS.length;
+
+/** How long a write that got no response can still commit. */
+export const LATE_COMMIT_WINDOW_MS = 120_000;
+
+/** How long a write that got an error response can take to show in the notebook. */
+export const VISIBILITY_WINDOW_MS = 3_000;
+
+const FIRST_POLL_DELAY_MS = 1_000;
+const MAX_POLL_DELAY_MS = 10_000;
+
+const TEMPORARY_ERROR_CODES: ReadonlyArray<JobErrorCode | null> = [
+  'network',
+  'serverError',
+  'rateLimited',
+  'pageUnreachable',
+];
+
+/** A temporary error is retried automatically. Any other fails the job at once. */
+export function isTemporaryError(errorCode: JobErrorCode | null): boolean {
+  return TEMPORARY_ERROR_CODES.includes(errorCode);
+}
+
+/** Returns the wait before retry number `attempts` + 1, or `null` if no retry is left. */
+export function getRetryDelayMs(attempts: number, retryAfterMs: number | null): number | null {
+  const delayMs = RETRY_DELAYS_MS[attempts];
+  return delayMs === undefined ? null : Math.max(delayMs, retryAfterMs ?? 0);
+}
+
+/** Returns 1, 2, 4 and 8 s, and then always 10 s. */
+export function getPollDelayMs(pollCount: number): number {
+  return Math.min(FIRST_POLL_DELAY_MS * 2 ** pollCount, MAX_POLL_DELAY_MS);
+}

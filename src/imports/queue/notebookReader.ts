@@ -1,0 +1,93 @@
+import type { RemoteNotebook, RemoteSource } from '../../api/providerTypes';
+import { createSerialExecutor, type SerialExecutor } from '../../platform/createSerialExecutor';
+import type { QueueOptions } from './queueOptions';
+
+export interface NotebookSnapshot {
+  notebook: RemoteNotebook;
+  /** Monotonic time. The snapshot shows every write that committed before it. */
+  startedAt: number;
+}
+
+/** Reads notebooks for all jobs, so that one request serves every job that can use it. */
+export interface NotebookReader {
+  /** Returns a read that started after the monotonic time `startedAfter`. */
+  getSnapshot(notebookId: string, startedAfter: number): Promise<NotebookSnapshot>;
+  /** The ids in the latest read, and those that jobs have added since. */
+  listSourceIds(notebookId: string): string[];
+  recordAddedSource(notebookId: string, source: RemoteSource): void;
+  /** Call after deleting a source, so that the next add counts the free slots again. */
+  expireSnapshot(notebookId: string): void;
+}
+
+interface NotebookEntry {
+  runSerially: SerialExecutor;
+  /** The read that is running or was the last to succeed. */
+  lastRead: { startedAt: number; snapshot: Promise<NotebookSnapshot> } | null;
+  /** The read that starts when the running one ends. */
+  nextRead: Promise<NotebookSnapshot> | null;
+  readSourceIds: string[];
+  addedSourceIds: string[];
+}
+
+export function createNotebookReader(options: QueueOptions, signal: AbortSignal): NotebookReader {
+  const { services, provider, onNotebookRead, onSourceAdded } = options;
+  const entries = new Map<string, NotebookEntry>();
+
+  function getEntry(notebookId: string): NotebookEntry {
+    const entry = entries.get(notebookId) ?? {
+      runSerially: createSerialExecutor(),
+      lastRead: null,
+      nextRead: null,
+      readSourceIds: [],
+      addedSourceIds: [],
+    };
+    entries.set(notebookId, entry);
+    return entry;
+  }
+
+  async function readNotebook(notebookId: string, startedAt: number): Promise<NotebookSnapshot> {
+    const entry = getEntry(notebookId);
+    const earlierAddCount = entry.addedSourceIds.length;
+    const notebook = await provider.getNotebook(notebookId, { signal });
+    entry.readSourceIds = notebook.sources.map(source => source.remoteId);
+    // The response may predate the adds that ended while it was in flight.
+    entry.addedSourceIds = entry.addedSourceIds.slice(earlierAddCount);
+    onNotebookRead(notebook);
+    return { notebook, startedAt };
+  }
+
+  async function startNextRead(notebookId: string): Promise<NotebookSnapshot> {
+    const entry = getEntry(notebookId);
+    const startedAt = services.clock.getMonotonicTime();
+    entry.nextRead = null;
+    entry.lastRead = { startedAt, snapshot: readNotebook(notebookId, startedAt) };
+    try {
+      return await entry.lastRead.snapshot;
+    } catch (error) {
+      entry.lastRead = null;
+      throw error;
+    }
+  }
+
+  return {
+    getSnapshot(notebookId, startedAfter) {
+      const entry = getEntry(notebookId);
+      if (entry.lastRead !== null && entry.lastRead.startedAt > startedAfter) {
+        return entry.lastRead.snapshot;
+      }
+      entry.nextRead ??= entry.runSerially(() => startNextRead(notebookId));
+      return entry.nextRead;
+    },
+    listSourceIds(notebookId) {
+      const { readSourceIds, addedSourceIds } = getEntry(notebookId);
+      return [...new Set([...readSourceIds, ...addedSourceIds])];
+    },
+    recordAddedSource(notebookId, source) {
+      getEntry(notebookId).addedSourceIds.push(source.remoteId);
+      onSourceAdded(notebookId, source);
+    },
+    expireSnapshot(notebookId) {
+      getEntry(notebookId).lastRead = null;
+    },
+  };
+}

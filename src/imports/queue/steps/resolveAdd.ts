@@ -1,0 +1,88 @@
+import type { RemoteNotebook, RemoteSource } from '../../../api/providerTypes';
+import type { Chunk, Job } from '../job';
+import { applyFailure, changeChunk, failJob, recordChunk } from '../jobChanges';
+import type { JobFailure } from '../jobFailure';
+import { getNotebookRefusal } from '../notebookCapacity';
+import { matchAdd, type SourceMatch } from '../sourceMatching';
+import { getFieldsOfSource } from './confirmChunks';
+import type { StepContext, StepResult } from './step';
+
+/** Uses the latest records, because other jobs may have claimed or released rows during the read. */
+function findSource(context: StepContext, chunk: Chunk, notebook: RemoteNotebook): SourceMatch {
+  const { job, jobStore } = context;
+  const latestChunk = jobStore.getJob(job.id)?.chunks[chunk.index] ?? chunk;
+  return matchAdd(job, latestChunk, notebook.sources, jobStore.listJobs());
+}
+
+function adoptSource(job: Job, chunk: Chunk, source: RemoteSource, time: number): Job {
+  const fields = { ...getFieldsOfSource(job, chunk, source), isAdopted: true };
+  return recordChunk(job, chunk.index, fields, time);
+}
+
+function markUnconfirmed(job: Job, chunk: Chunk, time: number): Job {
+  const changedJob = changeChunk(job, chunk.index, { state: 'unconfirmed', knownSourceIds: [] });
+  return job.state === 'cancelled' ? changedJob : failJob(changedJob, 'unconfirmed', time);
+}
+
+/** The provider refuses an add without a reason, so the reason is taken from the notebook. */
+function explainFailure(
+  context: StepContext,
+  failure: JobFailure,
+  notebook: RemoteNotebook,
+): JobFailure {
+  if (failure.code !== 'rejected') {
+    return failure;
+  }
+  const { job } = context;
+  const refusal = getNotebookRefusal(context, job, notebook);
+  return { ...failure, code: refusal ?? (job.isLinkSource ? 'linkRejected' : 'rejected') };
+}
+
+/** Finds out from the notebook whether an add with an unknown outcome has committed. */
+export async function resolveAdd(context: StepContext, chunk: Chunk): Promise<StepResult> {
+  const { services, timing, notebookReader, updateJob } = context;
+  const { notebook, startedAt } = await notebookReader.getSnapshot(
+    context.job.notebookRemoteId,
+    timing.lastStepEndedAt,
+  );
+  const match = findSource(context, chunk, notebook);
+  const time = services.clock.getTime();
+  if (match.kind === 'found') {
+    return updateJob(job => adoptSource(job, chunk, match.source, time));
+  }
+  if (startedAt < timing.commitDeadline) {
+    return 'poll';
+  }
+  if (match.kind !== 'absent') {
+    return updateJob(job => markUnconfirmed(job, chunk, time));
+  }
+  const failure = timing.deferredFailure && explainFailure(context, timing.deferredFailure, notebook);
+  return updateJob(job => {
+    const changedJob = changeChunk(job, chunk.index, { state: 'absent' });
+    return failure === null ? changedJob : applyFailure(changedJob, failure, time);
+  });
+}
+
+/**
+ * Looks once more just before a resend, and returns `true` if the chunk is still absent. Rows with
+ * other titles are ignored: they appeared after the chunk was found absent.
+ */
+export async function checkAbsentChunk(context: StepContext, chunk: Chunk): Promise<boolean> {
+  const { services, notebookReader, updateActiveJob } = context;
+  const { notebook } = await notebookReader.getSnapshot(
+    context.job.notebookRemoteId,
+    services.clock.getMonotonicTime(),
+  );
+  const match = findSource(context, chunk, notebook);
+  const time = services.clock.getTime();
+  switch (match.kind) {
+    case 'found':
+      await updateActiveJob(job => adoptSource(job, chunk, match.source, time));
+      return false;
+    case 'ambiguous':
+      await updateActiveJob(job => markUnconfirmed(job, chunk, time));
+      return false;
+    default:
+      return true;
+  }
+}
