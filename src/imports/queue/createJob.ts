@@ -119,7 +119,7 @@ export async function copyJob(
   target: Pick<Job, 'id' | 'notebookRemoteId'>,
   origin: JobOrigin,
 ): Promise<Job> {
-  const { kind, title, url, fileName, extension, inputPath } = original;
+  const { kind, title, url, redirectedUrl, fileName, extension, inputPath } = original;
   if (fileName !== null && !origin.planLimits.canSendFiles) {
     throw new ProRequiredError('files');
   }
@@ -127,6 +127,6 @@ export async function copyJob(
     throw new ProRequiredError('splitting');
   }
   const emptyJob = createEmptyJob(target.id, target.notebookRemoteId, origin);
-  const job = { ...emptyJob, kind, title, url, fileName, extension };
+  const job = { ...emptyJob, kind, title, url, redirectedUrl, fileName, extension };
   return inputPath === null ? convertToLinkSource(job) : origin.jobFiles.copyInput(job, inputPath);
 }

@@ -25,7 +25,8 @@ export const JOB_ERROR_CODES = [
   'unconfirmed',
   'pageUnreachable',
   'pageNotFound',
-  /** The page has no article, or is too large to extract one from. */
+  /** The page exceeds a limit of article extraction. */
+  'webPageTooLarge',
   'noArticle',
   /** The article needs splitting, which the job's plan does not include. */
   'articleTooLong',
@@ -94,6 +95,8 @@ export const jobSchema = z.object({
   /** A url job without a title from the user has its URL here until the article is fetched. */
   title: z.string(),
   url: z.string().nullable(),
+  /** Where `url` led, if the page was fetched and then became a link source. */
+  redirectedUrl: z.string().optional(),
   /** The provider imports `url` itself, and no article is extracted. */
   isLinkSource: z.boolean(),
   /** The name that a file is uploaded under. `null` for text and url jobs. */

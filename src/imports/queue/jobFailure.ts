@@ -39,7 +39,7 @@ function getArticleErrorCode({ code }: ArticleError): JobErrorCode | null {
     case 'cancelled':
       return null;
     case 'pageTooLarge':
-      return 'noArticle';
+      return 'webPageTooLarge';
     default:
       return code;
   }

@@ -6,7 +6,10 @@ import type { Job } from './job';
 import { canResendJob } from './jobRules';
 import type { QueueContext } from './queueContext';
 
-export function getPlanChunkLimits({ getPlanLimits, getSettings }: QueueContext): ChunkLimits | null {
+export function getPlanChunkLimits({
+  getPlanLimits,
+  getSettings,
+}: QueueContext): ChunkLimits | null {
   return getPlanLimits().canSplit ? getSettings().chunkLimits : null;
 }
 
@@ -27,7 +30,11 @@ export function createJobIntake(
     }
     const batchId = services.createId();
     const time = services.clock.getTime();
-    const origin = { jobFiles, planLimits: getPlanLimits(), chunkLimits: getPlanChunkLimits(queue) };
+    const origin = {
+      jobFiles,
+      planLimits: getPlanLimits(),
+      chunkLimits: getPlanChunkLimits(queue),
+    };
     try {
       const jobs: Job[] = [];
       for (const input of inputs) {

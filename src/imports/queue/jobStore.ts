@@ -11,8 +11,8 @@ const JOB_KEY_PREFIX = 'jobs/';
 
 /** Nothing was changed, in storage or in memory. */
 export class JobWriteError extends Error {
-  constructor(cause: unknown) {
-    super('Job records could not be written', { cause });
+  constructor(reason: unknown) {
+    super(`Job records could not be written: ${String(reason)}`);
     this.name = 'JobWriteError';
   }
 }

@@ -125,6 +125,9 @@ export function createScheduler(queue: QueueContext): Scheduler {
     runs.set(job.id, run);
     void runStep(queue, run).then(() => {
       runs.delete(job.id);
+      if (jobStore.getJob(job.id)?.state === 'done') {
+        timings.delete(job.id);
+      }
       requestPass();
     });
   }

@@ -22,7 +22,7 @@ export function getChunkTitle(job: Job, chunk: Chunk): string {
 /** Returns what the add sends as the source's name: its URL, its file name or its title. */
 export function getAddName(job: Job, chunk: Chunk): string {
   if (job.isLinkSource && job.url !== null) {
-    return job.url;
+    return job.redirectedUrl ?? job.url;
   }
   return job.fileName === null
     ? getChunkTitle(job, chunk)
@@ -58,7 +58,12 @@ function hasTypeOfAdd(job: Job, { type, status, url }: RemoteSource): boolean {
     : url === null && TEXT_SOURCE_TYPES.includes(type) && status !== 'preparing';
 }
 
-export function matchAdd(job: Job, chunk: Chunk, sources: RemoteSource[], jobs: Job[]): SourceMatch {
+export function matchAdd(
+  job: Job,
+  chunk: Chunk,
+  sources: RemoteSource[],
+  jobs: Job[],
+): SourceMatch {
   const notebookJobs = jobs.filter(other => other.notebookRemoteId === job.notebookRemoteId);
   const excludedIds = new Set([...chunk.knownSourceIds, ...notebookJobs.flatMap(listSourceIds)]);
   const newSources = sources.filter(source => !excludedIds.has(source.remoteId));
@@ -89,13 +94,15 @@ export function matchAdd(job: Job, chunk: Chunk, sources: RemoteSource[], jobs: 
  * Call it when a job gives up these ids, because `matchAdd` then no longer sees their owner.
  */
 export function excludeSourceIds(jobs: Job[], notebookId: string, sourceIds: string[]): Job[] {
-  const isUnresolved = ({ state }: Chunk): boolean => state === 'adding' || state === 'absent';
+  const needsUpdate = ({ state, knownSourceIds }: Chunk): boolean =>
+    (state === 'adding' || state === 'absent') &&
+    sourceIds.some(id => !knownSourceIds.includes(id));
   return jobs
-    .filter(job => job.notebookRemoteId === notebookId && job.chunks.some(isUnresolved))
+    .filter(job => job.notebookRemoteId === notebookId && job.chunks.some(needsUpdate))
     .map(job => ({
       ...job,
       chunks: job.chunks.map(chunk =>
-        isUnresolved(chunk)
+        needsUpdate(chunk)
           ? { ...chunk, knownSourceIds: [...new Set([...chunk.knownSourceIds, ...sourceIds])] }
           : chunk,
       ),

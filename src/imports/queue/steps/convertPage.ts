@@ -14,6 +14,7 @@ export async function convertPage(context: StepContext, url: string): Promise<vo
   if (page.kind === 'link') {
     await updateActiveJob(latestJob => ({
       ...startJob(convertToLinkSource(latestJob), 'uploading'),
+      redirectedUrl: page.url,
       attempts: 0,
     }));
     return;

@@ -56,7 +56,8 @@ export async function resolveAdd(context: StepContext, chunk: Chunk): Promise<St
   if (match.kind !== 'absent') {
     return updateJob(job => markUnconfirmed(job, chunk, time));
   }
-  const failure = timing.deferredFailure && explainFailure(context, timing.deferredFailure, notebook);
+  const failure =
+    timing.deferredFailure && explainFailure(context, timing.deferredFailure, notebook);
   return updateJob(job => {
     const changedJob = changeChunk(job, chunk.index, { state: 'absent' });
     return failure === null ? changedJob : applyFailure(changedJob, failure, time);

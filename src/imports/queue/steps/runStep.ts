@@ -66,7 +66,11 @@ function createStepContext(queue: QueueContext, run: StepRun): StepContext {
 }
 
 /** Stores what `error` means for the job, and returns the time to wait before its next step. */
-async function handleStepError(context: StepContext, run: StepRun, error: unknown): Promise<number> {
+async function handleStepError(
+  context: StepContext,
+  run: StepRun,
+  error: unknown,
+): Promise<number> {
   if (error instanceof JobWriteError) {
     return INTERRUPTION_DELAY_MS;
   }

@@ -1,0 +1,149 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { createAccount } from '../../src/account/createAccount';
+import { PLAN_LIMITS, type Tier } from '../../src/billing/planLimits';
+import { createImportQueue } from '../../src/imports/queue/createImportQueue';
+import type { JobContent, JobInput } from '../../src/imports/queue/job';
+import { getJobActivity } from '../../src/imports/queue/jobActivity';
+import type { QueueOptions } from '../../src/imports/queue/queueOptions';
+import type { Services } from '../../src/platform/services';
+import { DEFAULT_CHUNK_LIMITS } from '../../src/settings/chunkLimits';
+import { createAccountStorage } from '../../src/storage/accountStorage';
+import { createStorage } from '../../src/storage/recordStore';
+import type { FakePages } from '../fakeProvider/fakeNetwork';
+import { flushPromises } from '../fakes/FakeClock';
+import { createFakeServices, signIn } from '../fakes/createFakeServices';
+
+export const ACCOUNT_ID = 'reader';
+export const NOTEBOOK_ID = 'notebook-a';
+export const OTHER_NOTEBOOK_ID = 'notebook-b';
+
+export interface DeviceOptions {
+  pages?: FakePages;
+  maxSourcesPerNotebook?: number;
+}
+
+/** Returns a device whose provider has one account with two empty notebooks. */
+export function createQueueDevice({ pages, maxSourcesPerNotebook = 50 }: DeviceOptions = {}) {
+  const notebooks = [NOTEBOOK_ID, OTHER_NOTEBOOK_ID].map(id => ({ id, title: id }));
+  return createFakeServices({
+    accounts: [{ id: ACCOUNT_ID, maxSourcesPerNotebook, notebooks }],
+    pages,
+  });
+}
+
+export type LaunchOptions = Pick<QueueOptions, 'getPlanLimits' | 'getSettings'> &
+  Partial<QueueOptions>;
+
+/** Loads the real account and creates its queue, as the app does. The queue is not loaded. */
+export async function createApp(
+  services: Services,
+  options: LaunchOptions,
+  signInIfNeeded: (account: ReturnType<typeof createAccount>) => Promise<void>,
+) {
+  const { records } = createStorage(services.keyValueStore, services.clock);
+  const account = createAccount({ services, records });
+  await account.load();
+  if (account.store.getState().isFirstRun) {
+    await signInIfNeeded(account);
+  }
+  const accountEmailHash = account.store.getState().accountEmailHash!;
+  const storage = createAccountStorage(records, accountEmailHash);
+  const queue = createImportQueue({
+    services,
+    storage,
+    provider: account.getProviderClient(accountEmailHash),
+    accountStore: account.store,
+    getKnownSourceUrls: () => [],
+    onNotebookRead() {},
+    onSourceAdded() {},
+    ...options,
+  });
+  return { account, storage, queue };
+}
+
+interface HarnessOptions extends DeviceOptions, Partial<QueueOptions> {
+  tier?: Tier;
+}
+
+/** Returns a started queue of a signed-in account, over the real client and the fake provider. */
+export async function createQueueHarness(options: HarnessOptions = {}) {
+  const services = createQueueDevice(options);
+  const { clock, fakeProvider, fileSystem } = services;
+  const plan = { tier: options.tier ?? 'pro' };
+  const settings = { chunkLimits: DEFAULT_CHUNK_LIMITS, holdsLargeFilesForWifi: false };
+  const launchOptions = {
+    getPlanLimits: () => PLAN_LIMITS[plan.tier],
+    getSettings: () => settings,
+    ...options,
+  };
+  const launchApp = () =>
+    createApp(services, launchOptions, account => signIn(services, account, ACCOUNT_ID));
+
+  async function startQueue() {
+    await harness.queue.load();
+    await harness.queue.removeOrphanFiles();
+    harness.queue.start();
+    await flushPromises();
+  }
+
+  /** Queues one job, runs the queue until it waits for time, and returns the job's id. */
+  async function sendContent(content: JobContent, fields: Partial<JobInput> = {}) {
+    const input = { id: services.createId(), notebookRemoteId: NOTEBOOK_ID, ...content, ...fields };
+    await harness.queue.enqueueJobs([input as JobInput]);
+    await flushPromises();
+    return input.id;
+  }
+
+  async function createFileContent(name: string, content: string | Uint8Array) {
+    const path = `picked/${services.createId()}`;
+    await fileSystem.storeFile(
+      path,
+      typeof content === 'string' ? utf8fromString(content) : content,
+    );
+    return { kind: 'file', path, name, mimeType: null } as const;
+  }
+
+  const harness = {
+    ...(await launchApp()),
+    services,
+    clock,
+    fakeProvider,
+    plan,
+    settings,
+    startQueue,
+    createFileContent,
+    sendText: (text = 'Notes', fields?: Partial<JobInput>) =>
+      sendContent({ kind: 'text', text }, fields),
+    sendUrl: (url: string, fields?: Partial<JobInput>) => sendContent({ kind: 'url', url }, fields),
+    sendFile: async (name: string, content: string | Uint8Array, fields?: Partial<JobInput>) =>
+      sendContent(await createFileContent(name, content), fields),
+    getJob: (jobId: string) => harness.queue.store.getState().jobs[jobId]!,
+    getActivity: (jobId: string) =>
+      getJobActivity(harness.getJob(jobId), harness.queue.store.getState().conditions),
+    getSources: (notebookId = NOTEBOOK_ID) => fakeProvider.database.getNotebook(notebookId).sources,
+    getTexts: (notebookId = NOTEBOOK_ID) => harness.getSources(notebookId).map(({ text }) => text),
+    listJobFiles: () => [...fileSystem.files.keys()].filter(path => path.includes('/jobs/')),
+    async setOnline(isOnline: boolean) {
+      services.networkMonitor.setStatus({ isOnline });
+      await flushPromises();
+    },
+    async signInAgain() {
+      await signIn(services, harness.account, ACCOUNT_ID);
+      await flushPromises();
+    },
+    /** Replaces the app with one that has not loaded. A stopped queue stores nothing more. */
+    async relaunchApp() {
+      harness.queue.stop();
+      await flushPromises();
+      Object.assign(harness, await launchApp());
+    },
+    async restartApp() {
+      await harness.relaunchApp();
+      await startQueue();
+    },
+  };
+  await startQueue();
+  return harness;
+}
+
+export type QueueHarness = Awaited<ReturnType<typeof createQueueHarness>>;
