@@ -3,7 +3,12 @@ import {
   type TranslatorConfig,
   type TranslatorConfigFactory,
 } from 'node-html-markdown';
-import { escapeInlineText, formatLinkTarget, INLINE_SYNTAX_PATTERN } from './markdownSyntax';
+import {
+  escapeInlineText,
+  escapeLineStarts,
+  formatLinkTarget,
+  INLINE_SYNTAX_PATTERN,
+} from './markdownSyntax';
 import { resolveWebUrl } from './webUrl';
 
 /** Converts the HTML of one paragraph, heading or table cell. */
@@ -30,19 +35,22 @@ export function createInlineConverter(baseUrl: string, checkDeadline: () => void
   const converter = new NodeHtmlMarkdown(
     {
       globalEscape: [INLINE_SYNTAX_PATTERN, '\\$&'],
-      lineStartEscape: [/^( ?)(?:([>#=|])|(\d*)([-+.)])(?=[ -]|$))/, '$1$3\\$2$4'],
+      // The converter would apply it to every text node, also in the middle of a line.
+      lineStartEscape: [/$^/, ''],
       maxConsecutiveNewlines: 0,
     },
     {
       'strong,b': createEmphasisTranslator('**'),
       'em,i': createEmphasisTranslator('*'),
       'del,s,strike': createEmphasisTranslator('~~'),
-      a: ({ node }) => {
+      a: ({ node, visitor }) => {
         checkDeadline();
         const href = readAttribute(node, 'data-href');
         const url = href && resolveWebUrl(href, baseUrl);
+        // Directly after an exclamation mark, the link would be an image.
+        const prefix = visitor.result.text.endsWith('!') ? ' [' : '[';
         return url
-          ? { postprocess: ({ content }) => wrapText(content, '[', `]${formatLinkTarget(url)}`) }
+          ? { postprocess: ({ content }) => wrapText(content, prefix, `]${formatLinkTarget(url)}`) }
           : {};
       },
       img: ({ node }) => {
@@ -56,5 +64,5 @@ export function createInlineConverter(baseUrl: string, checkDeadline: () => void
       },
     },
   );
-  return html => converter.translate(html).trim();
+  return html => escapeLineStarts(converter.translate(html).trim());
 }

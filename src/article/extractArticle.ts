@@ -1,38 +1,79 @@
 import { Readability } from '@mozilla/readability';
-import { URL } from 'whatwg-url-minimum';
 import { convertToMarkdown } from './convertToMarkdown';
 import { UNLIMITED_MONITOR, type ExtractionMonitor } from './extractionMonitor';
+import { findThread } from './findThread';
+import { isArticleContent } from './isArticleContent';
 import type { PageNode } from './pageNode';
-import { parsePage } from './parsePage';
+import { parsePage, type PageDocument } from './parsePage';
+import { protectStructure } from './protectStructure';
+import { mergeMetadata, readBodyMetadata, type ArticleMetadata } from './readMetadata';
+import { removeClutter } from './removeClutter';
 import { resolveWebUrl } from './webUrl';
 
-export interface Article {
-  title: string;
+/** Below this length Readability retries with looser rules, which can select the comments. */
+const READABILITY_RETRY_LENGTH = 250;
+
+export interface Article extends ArticleMetadata {
   /** The body alone. */
   markdown: string;
-  author: string | null;
-  publishedDate: string | null;
 }
 
+/**
+ * Resolves to `null` if the page has no article. Rejects with `ArticleError` above a limit of
+ * `articleLimits.ts`. `url` is the base of relative links.
+ */
 export async function extractArticle(
   html: string,
   url: string,
   monitor: ExtractionMonitor = UNLIMITED_MONITOR,
 ): Promise<Article | null> {
   const page = await parsePage(html, monitor);
+  protectStructure(page);
+  const bodyMetadata = readBodyMetadata(page);
+  const thread = findThread(page);
+  const posts = detachPosts(page, thread?.posts ?? []);
+  removeClutter(page.body, page.querySelectorAll('pre').length > 0 ? 'documentation' : 'article');
+  // Some sites serve all their content in `noscript`, which Readability deletes.
+  page.querySelectorAll('noscript').forEach(element => (element.tagName = 'DIV'));
+  await monitor.yieldThread();
+
+  const result = runReadability(page);
+  const content = page.createElement('div');
+  if (result?.content && (!thread || thread.hasSeparateOpening)) {
+    content.appendChild(result.content);
+  }
+  content.appendChild(posts);
+  if (!isArticleContent(content, page.hasPasswordField && !thread)) {
+    return null;
+  }
+  await monitor.yieldThread();
+
   const baseHref = page.head.querySelectorAll('base')[0]?.getAttribute('data-href');
-  const result = new Readability(page as unknown as ConstructorParameters<typeof Readability>[0], {
+  const baseUrl = (baseHref && resolveWebUrl(baseHref, url)) || url;
+  return {
+    ...mergeMetadata(result ?? { title: page.title }, bodyMetadata, url),
+    markdown: await convertToMarkdown(content, baseUrl, monitor),
+  };
+}
+
+/** Moves `posts` out of the page into one element, with a rule between them. */
+function detachPosts(page: PageDocument, posts: PageNode[]): PageNode {
+  const container = page.createElement('div');
+  for (const post of posts) {
+    if (container.firstChild) {
+      container.appendChild(page.createElement('hr'));
+    }
+    container.appendChild(post);
+    removeClutter(post, 'thread');
+  }
+  return container;
+}
+
+function runReadability(page: PageDocument): ReturnType<Readability<PageNode>['parse']> {
+  // `PageDocument` and `PageNode` implement only the DOM members that Readability calls.
+  return new Readability(page as unknown as ConstructorParameters<typeof Readability>[0], {
+    charThreshold: READABILITY_RETRY_LENGTH,
     keepClasses: true,
     serializer: node => node as unknown as PageNode,
   }).parse();
-  if (!result?.content || (result.length ?? 0) < 200) {
-    return null;
-  }
-  const baseUrl = (baseHref && resolveWebUrl(baseHref, url)) || url;
-  return {
-    title: result.title || new URL(url).hostname,
-    markdown: await convertToMarkdown(result.content, baseUrl, monitor),
-    author: result.byline ?? null,
-    publishedDate: result.publishedTime ?? null,
-  };
 }

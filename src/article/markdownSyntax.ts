@@ -6,6 +6,13 @@ export function escapeInlineText(text: string): string {
   return text.replace(INLINE_SYNTAX_PATTERN, '\\$&');
 }
 
+/** Keeps a line from starting a heading, a quotation, a list or a table. */
+export function escapeLineStarts(markdown: string): string {
+  return markdown
+    .replace(/\n +/g, '\n')
+    .replace(/^(?:([>#=|])|([-+](?=[ -]|$))|(\d+)([.)])(?= |$))/gm, '$3\\$1$2$4');
+}
+
 /** `url` must be serialized by the URL parser, which percent-encodes spaces and angle brackets. */
 export function formatLinkTarget(url: string): string {
   return `(${url.replace(/[\\()]/g, '\\$&')})`;

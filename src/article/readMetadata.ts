@@ -1,0 +1,62 @@
+import type { PageDocument } from './parsePage';
+
+const MAX_TITLE_LENGTH = 300;
+const MAX_FIELD_LENGTH = 200;
+const MAX_BYLINE_LENGTH = 100;
+
+export interface ArticleMetadata {
+  title: string;
+  author: string | null;
+  /** `YYYY-MM-DD` if the page gives an ISO date, else the page's own spelling. */
+  publishedDate: string | null;
+}
+
+interface ReadabilityMetadata {
+  title?: string | null;
+  byline?: string | null;
+  publishedTime?: string | null;
+}
+
+/** Reads what the body says about the article, before clutter removal and Readability delete it. */
+export function readBodyMetadata(page: PageDocument): ReadabilityMetadata {
+  const elements = page.querySelectorAll('*');
+  const byline = elements.find(
+    ({ className }) => className !== '' && /byline/i.test(className),
+  )?.textContent;
+  const times = page.querySelectorAll('time');
+  // One of several dates can belong to another article, unless it is marked.
+  const dateElement =
+    elements.find(element => element.getAttribute('itemprop') === 'datePublished') ??
+    (times.length === 1 ? times[0] : undefined);
+  return {
+    title: page.querySelectorAll('h1')[0]?.textContent,
+    byline: byline && byline.length <= MAX_BYLINE_LENGTH ? byline : null,
+    publishedTime: dateElement?.getAttribute('datetime') ?? dateElement?.getAttribute('content'),
+  };
+}
+
+export function mergeMetadata(
+  primary: ReadabilityMetadata,
+  body: ReadabilityMetadata,
+  url: string,
+): ArticleMetadata {
+  const title = toSingleLine(primary.title, MAX_TITLE_LENGTH);
+  const heading = toSingleLine(body.title, MAX_TITLE_LENGTH);
+  const hasSiteSuffix =
+    title.startsWith(heading) &&
+    heading.length >= title.length / 3 &&
+    /^ [|–—·•-] /.test(title.slice(heading.length));
+  const author = toSingleLine(primary.byline || body.byline, MAX_FIELD_LENGTH).replace(/^by /i, '');
+  const date = toSingleLine(primary.publishedTime || body.publishedTime, MAX_FIELD_LENGTH);
+  return {
+    title: (hasSiteSuffix ? heading : title) || heading || url,
+    author: author === '' || /^https?:/.test(author) ? null : author,
+    publishedDate: /^\d{4}-\d\d-\d\d/.exec(date)?.[0] ?? (date || null),
+  };
+}
+
+function toSingleLine(text: string | null | undefined, maxLength: number): string {
+  const line = (text ?? '').replace(/\s+/g, ' ').trim();
+  // The cut must not leave half of a surrogate pair.
+  return line.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}
