@@ -9,6 +9,9 @@ function joinParagraphs(paragraphs: string[]): string {
 
 /** Adds shared or pasted `text` to `content` without replacing anything. Throws `DraftError`. */
 export function appendSharedText(content: DraftContent, text: string): DraftContent {
+  if (isBlank(text)) {
+    throw new DraftError('nothingToPaste');
+  }
   if (content.text.length + text.length > MAX_TEXT_LENGTH) {
     throw new DraftError('textTooLong');
   }

@@ -22,7 +22,7 @@ import { createDraftSender } from './draftSender';
 import { getJobId } from './draftSources';
 import { createDraftStorage } from './draftStorage';
 import type { Drafts } from './draftsTypes';
-import { createShareIntake } from './shareIntake';
+import { createShareIntake, removeIncompleteShares } from './shareIntake';
 
 export interface DraftsOptions {
   services: Pick<Services, 'appLifecycle' | 'clock' | 'createId' | 'fileSystem' | 'pendingShares'>;
@@ -101,7 +101,6 @@ export function createDrafts(options: DraftsOptions): Drafts {
 
   const importShares = createShareIntake({
     services,
-    records: storage.records,
     draftStorage,
     canAcceptShares: () => isLoaded && !isStopped && isSignedIn(),
     isShareImported: shareId => getDraft(shareId) !== undefined || hasJobs(shareId),
@@ -149,6 +148,7 @@ export function createDrafts(options: DraftsOptions): Drafts {
     async removeOrphanFiles() {
       if (isLoaded) {
         await draftStorage.removeOrphanFiles(getDraft);
+        await removeIncompleteShares(fileSystem);
       }
     },
 
@@ -192,9 +192,12 @@ export function createDrafts(options: DraftsOptions): Drafts {
     },
 
     async openPanelWithFiles(files) {
-      if (files.length > 0) {
-        await attachFiles(openNewDraft(null).id, files);
+      const batches: Array<Promise<void>> = [];
+      for (let index = 0; index < files.length; index += MAX_ATTACHMENT_COUNT) {
+        const batch = files.slice(index, index + MAX_ATTACHMENT_COUNT);
+        batches.push(attachFiles(openNewDraft(null).id, batch));
       }
+      await Promise.all(batches);
     },
 
     removeAttachment(draftId, attachmentId) {

@@ -67,5 +67,6 @@ export function isDraftEmpty(draft: Draft): boolean {
 export function listUnsentDrafts(drafts: Record<string, Draft>): Draft[] {
   return Object.values(drafts)
     .filter(draft => !isDraftEmpty(draft))
-    .sort((first, second) => second.createdAt - first.createdAt);
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .reverse();
 }

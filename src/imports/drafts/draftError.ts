@@ -1,5 +1,6 @@
 export type DraftErrorCode =
   | 'nothingToSend'
+  | 'nothingToPaste'
   | 'invalidLink'
   | 'copyInProgress'
   | 'textTooLong'

@@ -45,7 +45,7 @@ export interface Drafts {
 
   /** Shows the newest draft (for `notebookRemoteId`, if given), or else an empty one. */
   openPanel(options?: { notebookRemoteId?: string | null }): void;
-  /** Shows a new draft with `files`, if there are any. Settles as `attachFiles`. */
+  /** Shows a new draft with `files`. Those above a draft's limit go into further drafts. */
   openPanelWithFiles(files: PickedFile[]): Promise<void>;
   openDraft(draftId: string): void;
   openEmptyDraft(): void;

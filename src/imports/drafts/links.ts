@@ -174,3 +174,13 @@ export function parseLinkField(linkField: string): string[] | null {
   }
   return urls.size === 0 && linkField.trim() !== '' ? null : [...urls];
 }
+
+/** Returns `url` as people read it: without its scheme, "www." and percent-encoding. */
+export function formatLink(url: string): string {
+  const shortUrl = url.replace(/^https?:\/\/(?:www\.)?/i, '').replace(/\/$/, '');
+  try {
+    return decodeURI(shortUrl);
+  } catch {
+    return shortUrl;
+  }
+}

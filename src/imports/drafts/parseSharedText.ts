@@ -10,14 +10,25 @@ import { findLinks, hasLocalScheme, type LinkMatch } from './links';
 /** Above this many characters apart from its links, text is a document that cites them. */
 const MAX_NOTE_LENGTH = 1000;
 
-/** What lists and sentences put around links: bullets, numbering, brackets and punctuation. */
-const LINK_DECORATION_PATTERN =
-  /^\s{0,8}\d{1,3}[.)]|[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069\-–—•*|.,;:!?'"“”<>()[\]、。，；：！？（）「」【】]/gm;
+/** What lists and sentences put around links: bullets, brackets and punctuation. */
+const DECORATION_PATTERN =
+  /^[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069\-–—•*|.,;:!?'"“”<>()[\]、。，；：！？（）「」【】]*$/;
+const LIST_NUMBER_PATTERN = /\n[ \t]{0,8}\d{1,3}[.)] ?$/;
 const SENTENCE_PATTERN = /[.。]$|^["“«「『].*["”»」』]$/;
-const TITLE_SEPARATORS = ' \t\n-–—|:：(（<';
+const PASSAGE_END_PATTERN = /\n[ \t]*$|["”»」』.。] ?$/;
+const TITLE_SEPARATOR_PATTERN = /[\s\-–—|:：(（<]/;
 
 function isDecoration(text: string): boolean {
-  return text.length <= MAX_NOTE_LENGTH && text.replace(LINK_DECORATION_PATTERN, '') === '';
+  return text.length <= MAX_NOTE_LENGTH && DECORATION_PATTERN.test(text);
+}
+
+/** `gaps` are the texts around the links, from `listGaps`. */
+function isLinkList(gaps: string[]): boolean {
+  return gaps.every((gap, index) => {
+    const lines = index === 0 ? `\n${gap}` : gap;
+    const isBeforeLink = index < gaps.length - 1;
+    return isDecoration(isBeforeLink ? lines.replace(LIST_NUMBER_PATTERN, '') : lines);
+  });
 }
 
 /** Returns the text before, between and after `matches`. */
@@ -29,7 +40,7 @@ function listGaps(text: string, matches: LinkMatch[]): string[] {
 
 function trimTitleSeparators(text: string): string {
   let endIndex = text.length;
-  while (endIndex > 0 && TITLE_SEPARATORS.includes(text.charAt(endIndex - 1))) {
+  while (endIndex > 0 && TITLE_SEPARATOR_PATTERN.test(text.charAt(endIndex - 1))) {
     endIndex -= 1;
   }
   return text.slice(0, endIndex);
@@ -64,7 +75,7 @@ function buildContent(urls: string[], prose: Partial<DraftContent>): DraftConten
 
 /** Divides shared or pasted text into a title, text and links. No word of it is dropped. */
 export function parseSharedText(sharedText: string): DraftContent {
-  const text = sharedText.replace(/\r\n?/g, '\n').trim();
+  const text = sharedText.replace(/\r\n?|[\u2028\u2029]/g, '\n').trim();
   if (hasLocalScheme(text) && text.length <= MAX_LINK_FIELD_LENGTH && !/\s/.test(text)) {
     // The link field shows why it is refused.
     return { ...EMPTY_CONTENT, linkField: text };
@@ -73,7 +84,7 @@ export function parseSharedText(sharedText: string): DraftContent {
   const matches = selectLinks(text, findLinks(text, MAX_LINK_COUNT) ?? []);
   const urls = matches.map(match => match.url);
   const gaps = listGaps(text, matches);
-  if (matches.length > 0 && gaps.every(isDecoration)) {
+  if (matches.length > 0 && isLinkList(gaps)) {
     return buildContent(urls, {});
   }
 
@@ -83,7 +94,7 @@ export function parseSharedText(sharedText: string): DraftContent {
     if (isTitle(title)) {
       return buildContent(urls, { title });
     }
-    if (/\n[ \t]*$|["”»」』.。] ?$/.test(textBefore.slice(-MAX_TITLE_LENGTH))) {
+    if (PASSAGE_END_PATTERN.test(textBefore.slice(-MAX_TITLE_LENGTH))) {
       return buildContent(urls, { text: textBefore.trimEnd() });
     }
   }

@@ -1,27 +1,19 @@
-import { z } from 'zod';
 import { createSerialExecutor } from '../../platform/createSerialExecutor';
+import type { FileSystem } from '../../platform/fileSystem';
 import {
   PENDING_SHARES_DIRECTORY,
+  SHARE_MANIFEST_FILE_NAME,
   type SharedFile,
   type ShareManifest,
 } from '../../platform/pendingShares';
 import type { Services } from '../../platform/services';
-import type { RecordStore } from '../../storage/recordStore';
 import { copyAttachment, createAttachment } from './attachments';
 import { createEmptyDraft, isDraftEmpty, type Attachment, type Draft } from './draft';
 import type { DraftStorage } from './draftStorage';
 import { parseShareContent, readShareManifest } from './shareManifest';
 
-const INCOMPLETE_SHARES_KEY = 'incompleteShares';
-/** A directory without a manifest may still be receiving a large file. */
-export const INCOMPLETE_SHARE_TIMEOUT_MS = 24 * 60 * 60 * 1000;
-
-/** The time at which each directory without a manifest was first seen, by share id. */
-const incompleteSharesSchema = z.record(z.string(), z.number());
-
 export interface ShareIntakeOptions {
-  services: Pick<Services, 'clock' | 'fileSystem' | 'pendingShares'>;
-  records: RecordStore;
+  services: Pick<Services, 'fileSystem' | 'pendingShares'>;
   draftStorage: DraftStorage;
   /** False unless this account is the signed-in one. */
   canAcceptShares: () => boolean;
@@ -36,21 +28,42 @@ function getShareDirectory(shareId: string): string {
   return `${PENDING_SHARES_DIRECTORY}/${shareId}`;
 }
 
+/** Returns "2027-01-11 09.05" in local time, which reads the same in every language. */
+function formatTimestamp(time: number): string {
+  const localTime = time - new Date(time).getTimezoneOffset() * 60_000;
+  return new Date(localTime).toISOString().slice(0, 16).replace('T', ' ').replace(':', '.');
+}
+
+/** A file without a display name, such as a screenshot, is named after the time of its share. */
+function getFileName({ createdAt, files }: ShareManifest, index: number): string {
+  const suffix = files.length > 1 ? ` (${index + 1})` : '';
+  return files[index]?.displayName?.trim() || formatTimestamp(createdAt) + suffix;
+}
+
+/** Removes the directories that an interrupted copy or removal left without a manifest. */
+export async function removeIncompleteShares(fileSystem: FileSystem): Promise<void> {
+  for (const shareId of await fileSystem.listDirectory(PENDING_SHARES_DIRECTORY)) {
+    const directory = getShareDirectory(shareId);
+    if ((await fileSystem.getFileSize(`${directory}/${SHARE_MANIFEST_FILE_NAME}`)) === null) {
+      await fileSystem.removePath(directory);
+    }
+  }
+}
+
 /**
  * Returns a function that turns all pending shares into drafts. It never rejects: a share that
  * could not be read or stored stays pending for the next call.
  */
 export function createShareIntake(options: ShareIntakeOptions): () => Promise<void> {
-  const { services, records, draftStorage, canAcceptShares } = options;
-  const { clock, fileSystem, pendingShares } = services;
+  const { services, draftStorage, canAcceptShares } = options;
+  const { fileSystem, pendingShares } = services;
   const runSerially = createSerialExecutor();
 
-  async function importFile(shareId: string, file: SharedFile, index: number): Promise<Attachment> {
-    const attachment = createAttachment(`shared-${index}`, {
-      name: file.displayName ?? file.storedName ?? '',
-      mimeType: file.mimeType,
-      sizeBytes: null,
-    });
+  async function importFile(
+    shareId: string,
+    file: SharedFile,
+    attachment: Attachment,
+  ): Promise<Attachment> {
     if (file.failure !== null || file.storedName === null) {
       return { ...attachment, status: file.failure ?? 'unreadable' };
     }
@@ -69,7 +82,12 @@ export function createShareIntake(options: ShareIntakeOptions): () => Promise<vo
   async function buildDraft(shareId: string, manifest: ShareManifest): Promise<Draft> {
     const attachments: Attachment[] = [];
     for (const [index, file] of manifest.files.entries()) {
-      attachments.push(await importFile(shareId, file, index));
+      const attachment = createAttachment(`shared-${index}`, {
+        name: getFileName(manifest, index),
+        mimeType: file.mimeType,
+        sizeBytes: null,
+      });
+      attachments.push(await importFile(shareId, file, attachment));
     }
     const draft = createEmptyDraft(shareId, manifest.createdAt);
     return { ...draft, ...parseShareContent(manifest), attachments };
@@ -92,34 +110,17 @@ export function createShareIntake(options: ShareIntakeOptions): () => Promise<vo
     await fileSystem.removePath(getShareDirectory(shareId));
   }
 
-  async function removeStaleShares(incompleteShareIds: string[]): Promise<void> {
-    const knownTimes = await records.readRecord(INCOMPLETE_SHARES_KEY, incompleteSharesSchema);
-    const firstSeenTimes: Record<string, number> = {};
-    for (const shareId of incompleteShareIds) {
-      const firstSeenAt = knownTimes?.[shareId] ?? clock.getTime();
-      if (clock.getTime() - firstSeenAt >= INCOMPLETE_SHARE_TIMEOUT_MS) {
-        await fileSystem.removePath(getShareDirectory(shareId));
-      } else {
-        firstSeenTimes[shareId] = firstSeenAt;
-      }
-    }
-    await records.writeRecords({ [INCOMPLETE_SHARES_KEY]: firstSeenTimes });
-  }
-
   async function importPendingShares(): Promise<void> {
     if (!canAcceptShares()) {
       return;
     }
     await pendingShares.collectShares().catch(keepPending);
     const completeShares: Array<{ shareId: string; manifest: ShareManifest }> = [];
-    const incompleteShareIds: string[] = [];
     for (const shareId of await fileSystem.listDirectory(PENDING_SHARES_DIRECTORY)) {
       const directory = getShareDirectory(shareId);
       const result = await readShareManifest(fileSystem, directory).catch(keepPending);
       if (result?.kind === 'valid') {
         completeShares.push({ shareId, manifest: result.manifest });
-      } else if (result?.kind === 'missing') {
-        incompleteShareIds.push(shareId);
       } else if (result?.kind === 'invalid') {
         await fileSystem.removePath(directory).then(options.onShareRejected, keepPending);
       }
@@ -128,9 +129,6 @@ export function createShareIntake(options: ShareIntakeOptions): () => Promise<vo
     completeShares.sort((first, second) => first.manifest.createdAt - second.manifest.createdAt);
     for (const { shareId, manifest } of completeShares) {
       await importShare(shareId, manifest).catch(keepPending);
-    }
-    if (incompleteShareIds.length > 0) {
-      await removeStaleShares(incompleteShareIds);
     }
   }
 

@@ -13,10 +13,11 @@ import { parseSharedText } from './parseSharedText';
 
 /** `MAX_TEXT_LENGTH` characters of up to 3 bytes each, with room for the other fields. */
 const MAX_MANIFEST_BYTE_COUNT = 4 * MAX_TEXT_LENGTH;
+const MAX_TIME = Date.UTC(9999, 0);
 
 const manifestSchema: z.ZodType<ShareManifest> = z.object({
   version: z.literal(1),
-  createdAt: z.number(),
+  createdAt: z.number().min(0).max(MAX_TIME),
   title: z.string().nullable(),
   texts: z.array(z.string()).refine(texts => texts.join('\n').length <= MAX_TEXT_LENGTH),
   files: z

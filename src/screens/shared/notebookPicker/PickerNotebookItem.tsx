@@ -1,0 +1,124 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Fill, Separator } from '../../../components/layout';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Tile } from '../../../components/Tile';
+import { Touchable } from '../../../components/Touchable';
+import type { Notebook } from '../../../library/layout';
+import type { UnavailableReason } from '../../../library/pickerRows';
+import { layout, radii } from '../../../theme/tokens';
+import { PickerOption, TEXT_INSET } from './PickerOption';
+import { useSourceUsage } from './useSourceUsage';
+
+const NEARLY_FULL_FRACTION = 0.9;
+
+interface PickerNotebookItemProps {
+  notebook: Notebook;
+  /** Empty for a notebook in no folder. */
+  folderPath: string;
+  isArchived: boolean;
+  unavailableReason: UnavailableReason | null;
+  sourceLimit: number | null;
+  isSelected: boolean;
+  hasSeparator: boolean;
+  onSelect: (notebookRemoteId: string) => void;
+  onOpen: (notebookRemoteId: string) => void;
+}
+
+const Container = styled.View`
+  flex-direction: row;
+  align-items: center;
+`;
+
+const TopSeparator = styled(Separator)`
+  position: absolute;
+  top: 0px;
+  right: ${layout.screenMargin}px;
+  left: ${TEXT_INSET}px;
+`;
+
+const Usage = styled.View`
+  align-items: flex-end;
+  gap: 5px;
+`;
+
+const Meter = styled(ProgressBar)`
+  width: 54px;
+`;
+
+const OpenButton = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  width: ${layout.minTargetSize}px;
+  height: ${layout.minTargetSize}px;
+  margin: 0px 6px 0px -12px;
+  border-radius: ${radii.pill}px;
+`;
+
+export const PickerNotebookItem = memo(function PickerNotebookItemView({
+  notebook,
+  folderPath,
+  isArchived,
+  unavailableReason,
+  sourceLimit,
+  isSelected,
+  hasSeparator,
+  onSelect,
+  onOpen,
+}: PickerNotebookItemProps): ReactElement {
+  const { t } = useTranslation();
+  const usage = useSourceUsage(notebook.sourceCount, sourceLimit);
+  const title = notebook.title || t('common.untitledNotebook');
+  const location = isArchived ? t('picker.archived') : folderPath || t('picker.noFolder');
+  const detail = unavailableReason ? t(`picker.unavailable.${unavailableReason}`) : location;
+  const fraction = sourceLimit === null ? 0 : notebook.sourceCount / sourceLimit;
+  const isNearlyFull = fraction >= NEARLY_FULL_FRACTION;
+
+  return (
+    <Container>
+      {hasSeparator && <TopSeparator />}
+      <Fill>
+        <PickerOption
+          accessibleName={[title, detail, usage].join(', ')}
+          tile={<Tile emoji={notebook.emoji} fillColor={isSelected ? 'surface' : 'controlFill'} />}
+          title={title}
+          detail={detail}
+          isSelected={isSelected}
+          isDisabled={unavailableReason !== null}
+          onPress={() => onSelect(notebook.remoteId)}
+        >
+          <Usage>
+            <AppText
+              variant="footnote"
+              color={isNearlyFull ? 'warning' : 'textSubtle'}
+              weight={isNearlyFull ? '600' : '400'}
+              maxFontSizeMultiplier={1.3}
+              isTabular
+            >
+              {sourceLimit === null
+                ? usage
+                : t('picker.usage', { used: notebook.sourceCount, limit: sourceLimit })}
+            </AppText>
+            {sourceLimit !== null && (
+              <Meter
+                fraction={fraction}
+                color={isNearlyFull ? 'warningIndicator' : 'borderStrong'}
+              />
+            )}
+          </Usage>
+        </PickerOption>
+      </Fill>
+      {unavailableReason === 'full' && (
+        <OpenButton
+          aria-label={t('picker.openNotebook', { title })}
+          onPress={() => onOpen(notebook.remoteId)}
+        >
+          <Icon name="open-outline" color="accent" />
+        </OpenButton>
+      )}
+    </Container>
+  );
+});
