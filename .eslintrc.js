@@ -1,15 +1,7 @@
 const toPaths = names => names.map(name => `./src/${name}`);
 
 const UI_DIRECTORIES = ['screens', 'navigation', 'components', 'context', 'hooks', 'theme', 'i18n'];
-const FEATURE_DIRECTORIES = [
-  'runtime',
-  'account',
-  'library',
-  'imports',
-  'article',
-  'billing',
-  'settings',
-];
+const FEATURE_DIRECTORIES = ['account', 'library', 'imports', 'article', 'billing', 'settings'];
 const BASE_DIRECTORIES = ['api', 'storage', 'platform'];
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 
@@ -21,7 +13,7 @@ const importZones = [
   },
   {
     target: [
-      ...toPaths([...UI_DIRECTORIES, ...FEATURE_DIRECTORIES, ...BASE_DIRECTORIES]),
+      ...toPaths([...UI_DIRECTORIES, 'runtime', ...FEATURE_DIRECTORIES, ...BASE_DIRECTORIES]),
       './App.tsx',
     ],
     from: './src/native',
@@ -29,12 +21,17 @@ const importZones = [
   },
   {
     target: toPaths([...FEATURE_DIRECTORIES, ...BASE_DIRECTORIES]),
-    from: toPaths(UI_DIRECTORIES),
-    message: 'Features must not import UI code.',
+    from: toPaths([...UI_DIRECTORIES, 'runtime']),
+    message: 'Features must not import UI code or the runtime.',
+  },
+  {
+    target: './src/runtime',
+    from: toPaths(UI_DIRECTORIES.filter(name => name !== 'i18n')),
+    message: 'The runtime must not import UI code, except the strings.',
   },
   {
     target: toPaths([...BASE_DIRECTORIES, 'components', 'theme']),
-    from: toPaths([...FEATURE_DIRECTORIES, 'screens']),
+    from: toPaths([...FEATURE_DIRECTORIES, 'runtime', 'screens']),
     message: 'This directory must not import a feature or a screen.',
   },
 ];
@@ -43,7 +40,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'screenshots/', 'test-results/'],
+  ignorePatterns: ['android/', 'ios/', '/screenshots/', '/test-results/'],
   settings: {
     'import/extensions': ['.ts', '.tsx'],
     'import/ignore': ['node_modules'],
@@ -53,7 +50,8 @@ module.exports = {
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
-    'no-void': ['error', { allowAsStatement: true }],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
   },
   overrides: [
     {
@@ -79,7 +77,7 @@ module.exports = {
       },
     },
     {
-      files: [...FEATURE_DIRECTORIES, ...BASE_DIRECTORIES].map(name => `src/${name}/**`),
+      files: ['runtime', ...FEATURE_DIRECTORIES, ...BASE_DIRECTORIES].map(name => `src/${name}/**`),
       excludedFiles: TEST_FILES,
       rules: {
         'no-restricted-imports': [

@@ -1,4 +1,5 @@
 import { DEMO_ACCOUNTS } from '../../dev/demoAccounts/demoAccounts';
+import { FakeBillingService } from '../../dev/FakeBillingService';
 import type { Services } from '../../src/platform/services';
 import type { AccountSeed } from '../fakeProvider/accountData';
 import { createFakeHttpClient } from '../fakeProvider/FakeHttpClient';
@@ -57,7 +58,7 @@ export function createFakeServices({
   const services = {
     appLifecycle: new FakeAppLifecycle(),
     backgroundWork: new FakeBackgroundWork(),
-    billingService: null,
+    billingService: new FakeBillingService({ clock, keyValueStore: new FakeKeyValueStore() }),
     buildConfig,
     clipboard: new FakeClipboard(),
     clock,
