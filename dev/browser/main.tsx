@@ -1,0 +1,29 @@
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+import App from '../../App';
+import { createRuntime } from '../../src/runtime/createRuntime';
+import { createPreviewControls } from './createPreviewControls';
+import { createWebPage } from './createWebPage';
+import { DevPanel } from './devPanel/DevPanel';
+import { emulatePhone } from './emulatePhone';
+import { createBrowserDevice } from './services/createBrowserDevice';
+
+async function startPreview(): Promise<void> {
+  const query = new URLSearchParams(location.search);
+  const appElement = document.getElementById('app')!;
+  emulatePhone(appElement, {
+    hasSystemBars: query.has('systemBars'),
+    fontScale: Number(query.get('fontScale') ?? 1),
+  });
+
+  const device = await createBrowserDevice();
+  const controls = createPreviewControls(device);
+  // `BottomSheetTextInput` throws on blur in a browser, which has no keyboard to avoid.
+  const components = { WebPage: createWebPage(device), SheetTextInput: TextInput };
+  const runtime = createRuntime(device.services);
+  createRoot(appElement).render(<App runtime={runtime} components={components} />);
+  createRoot(document.getElementById('dev-panel')!).render(<DevPanel controls={controls} />);
+  window.sheafPreview = controls;
+}
+
+void startPreview();
