@@ -69,6 +69,28 @@ export function findFolder(layout: Layout, folderId: string | null): Folder | un
   return folderId === null ? undefined : layout.folders.get(folderId);
 }
 
+export interface Records {
+  folders: Folder[];
+  notebooks: Notebook[];
+}
+
+export function findRecords(layout: Layout, items: ItemRef[]): Records {
+  const listIds = (kind: ItemRef['kind']): string[] => [
+    ...new Set(items.filter(item => item.kind === kind).map(item => item.id)),
+  ];
+  return {
+    folders: listIds('folder').flatMap(id => layout.folders.get(id) ?? []),
+    notebooks: listIds('notebook').flatMap(id => layout.notebooks.get(id) ?? []),
+  };
+}
+
+/** Returns the distinct folders that hold `items`, with `null` for the top level. */
+export function getParentIds(layout: Layout, items: ItemRef[]): Array<string | null> {
+  const { folders, notebooks } = findRecords(layout, items);
+  const parentIds = folders.map(folder => folder.parentId);
+  return [...new Set(parentIds.concat(notebooks.map(notebook => notebook.folderId)))];
+}
+
 /** Returns the folder's ancestors from the top level down, followed by the folder itself. */
 export function getFolderChain(layout: Layout, folderId: string | null): Folder[] {
   const folder = findFolder(layout, folderId);
@@ -98,7 +120,7 @@ export function compareSortIndex(first: Folder | Notebook, second: Folder | Note
 /** Returns `layout` with the given records added or replaced. */
 export function putRecords(
   layout: Layout,
-  { folders = [], notebooks = [] }: { folders?: Folder[]; notebooks?: Notebook[] },
+  { folders = [], notebooks = [] }: Partial<Records>,
 ): Layout {
   return {
     folders: putValues(layout.folders, folders, folder => folder.id),

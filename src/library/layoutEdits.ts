@@ -8,6 +8,7 @@ import {
   requireFolder,
 } from './folderRules';
 import {
+  findRecords,
   getFolderChain,
   isFolderInArchive,
   putRecords,
@@ -16,7 +17,7 @@ import {
   type FolderTint,
   type ItemRef,
   type Layout,
-  type Notebook,
+  type Records,
   type SortOrder,
 } from './layout';
 import { insertItems, listChildFolders, listChildNotebooks, renumberItems } from './siblingOrder';
@@ -24,21 +25,6 @@ import { insertItems, listChildFolders, listChildNotebooks, renumberItems } from
 export interface FolderInput {
   name: string;
   tint: FolderTint;
-}
-
-interface Records {
-  folders: Folder[];
-  notebooks: Notebook[];
-}
-
-function findRecords(layout: Layout, items: ItemRef[]): Records {
-  const listIds = (kind: ItemRef['kind']): string[] => [
-    ...new Set(items.filter(item => item.kind === kind).map(item => item.id)),
-  ];
-  return {
-    folders: listIds('folder').flatMap(id => layout.folders.get(id) ?? []),
-    notebooks: listIds('notebook').flatMap(id => layout.notebooks.get(id) ?? []),
-  };
 }
 
 /** An item inside one of the folders in `records` follows that folder, so it is left out. */

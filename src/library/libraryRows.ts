@@ -169,7 +169,7 @@ export function buildLibraryRows(
     buildFolderTreeRows(tree.subfolders, expandedIds),
     tree.notebooks.map(notebook => buildNotebookRow(notebook, 0, null)),
   );
-  if (tree.subfolders.length > 0 && tree.notebooks.length === 0) {
+  if (tree.notebooks.length === 0 && tree.subfolders.some(node => node.notebookCount > 0)) {
     rows.push(buildSectionRow('notebooks', true));
   }
   return rows;

@@ -31,6 +31,8 @@ export interface LibraryTree extends TreeNode {
   folderNodes: ReadonlyMap<string, FolderNode>;
   archivedFolders: FolderNode[];
   archivedNotebooks: Notebook[];
+  /** Includes the archive. */
+  totalNotebookCount: number;
   /** Both searches include the archive. */
   searchFolders: Search<FolderNode>;
   searchNotebooks: Search<Notebook>;
@@ -101,6 +103,7 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
     folderNodes,
     archivedFolders,
     archivedNotebooks,
+    totalNotebookCount: allNotebooks.length,
     searchFolders: createSearch(
       () => [...folderNodes.values()],
       node => node.folder.name,

@@ -1,1 +1,51 @@
-export const libraryTransfer = {};
+export const libraryTransfer = {
+  collections: {
+    title: 'Start from collections',
+    intro:
+      'Turn your Gemini Notebook collections into folders. Notebooks that are already in a folder stay there, and nothing changes in Gemini Notebook.',
+    existingFolder: 'Adds to your folder',
+    overLimit: 'The free plan includes {{maxFolderCount}} folders. More are part of Pro.',
+    apply_one: 'Add {{count, number}} collection',
+    apply_other: 'Add {{count, number}} collections',
+    applied_one: 'Added {{count, number}} collection',
+    applied_other: 'Added {{count, number}} collections',
+    empty: 'No collections',
+    emptyMessage: 'Collections that you make in Gemini Notebook show up here.',
+    offline: 'Connect to see your collections',
+    failed: 'Couldn’t load your collections',
+  },
+  export: {
+    title: 'Export layout',
+    done: 'Layout exported',
+    failed: 'Couldn’t export the layout. Check that the phone has free space.',
+  },
+  import: {
+    title: 'Import layout',
+    intro: 'This replaces your folders, order, pins and archive with those in the file.',
+    folders: 'Folders in the file',
+    notebooks: 'Notebooks arranged',
+    unknownNotebooks: 'Notebooks not in this account',
+    removedFolders_one: '{{count, number}} of your folders isn’t in the file',
+    removedFolders_other: '{{count, number}} of your folders aren’t in the file',
+    removedFoldersMessage:
+      'Importing removes folders that the file doesn’t have. No notebook is deleted.',
+    needsPro: 'This layout needs Pro',
+    needsProMessage: 'The free plan includes {{maxFolderCount}} folders, without nesting.',
+    apply: 'Import',
+    done: 'Layout imported',
+    failed: 'Couldn’t import this file',
+    unchanged: 'Nothing was changed.',
+    chooseAnother: 'Choose another file',
+    errors: {
+      tooLarge: 'A layout can have up to 10 MB, 5,000 folders and 20,000 notebooks.',
+      unreadable: 'The file couldn’t be opened. If it’s in cloud storage, download it first.',
+      invalidEncoding: 'The file isn’t UTF-8 text. Choose a file made with Export layout.',
+      invalidJson: 'The file is damaged or incomplete. Export the layout again.',
+      notLayout: 'This isn’t a Sheaf layout. Choose a file made with Export layout.',
+      newerVersion: 'This layout is from a newer version of Sheaf. Update the app to import it.',
+      invalidField: 'The file has a missing or invalid value at “{{fieldPath}}”.',
+      invalidFolderTree:
+        'A folder in the file is inside itself, inside a missing folder or more than 3 levels deep.',
+    },
+  },
+};

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Icon } from '../../components/Icon';
+import type { FolderTint } from '../../library/layout';
+import type { ColorName } from '../../theme/colors';
+
+export const TINT_COLORS: Record<FolderTint, ColorName> = {
+  gray: 'folderGray',
+  green: 'folderGreen',
+  blue: 'folderBlue',
+  amber: 'folderAmber',
+  rose: 'folderRose',
+  violet: 'folderViolet',
+};
+
+interface FolderIconProps {
+  tint: FolderTint;
+  isOpen?: boolean;
+}
+
+export function FolderIcon({ tint, isOpen = false }: FolderIconProps): ReactElement {
+  return <Icon name={isOpen ? 'folder-open' : 'folder'} size={23} color={TINT_COLORS[tint]} />;
+}

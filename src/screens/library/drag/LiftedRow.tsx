@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { DragOverlap } from '../../../library/dropTarget';
+
+/** A finger that moves less than this is holding still. */
+const MOVE_THRESHOLD = 8;
+/** A neighbour counts as covered when the dragged row is this far out of its gap. */
+const OVERLAP_THRESHOLD = 10;
+const LIFT_SCALE = 1.02;
+
+export type DragValues = Parameters<
+  NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>
+>[0];
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+});
+
+interface LiftedRowProps {
+  values: DragValues;
+  onMove: (toIndex: number, overlap: DragOverlap) => void;
+  children: ReactNode;
+}
+
+/** Follows the finger above the list, so it stays visible after its own cell is unmounted. */
+export function LiftedRow({ values, onMove, children }: LiftedRowProps): ReactElement {
+  const { hoverAnim, hoverOffset, placeholderOffset, scrollOffset, spacerIndexAnim } = values;
+
+  useAnimatedReaction(
+    () => {
+      const distance = hoverOffset.get() - placeholderOffset.get();
+      const direction: DragOverlap = distance < 0 ? 'above' : 'below';
+      return {
+        hasMoved: Math.abs(hoverAnim.get()) > MOVE_THRESHOLD,
+        toIndex: spacerIndexAnim.get(),
+        overlap: Math.abs(distance) > OVERLAP_THRESHOLD ? direction : ('none' as const),
+      };
+    },
+    (current, previous) => {
+      const hasChanged =
+        current.hasMoved !== previous?.hasMoved ||
+        current.toIndex !== previous.toIndex ||
+        current.overlap !== previous.overlap;
+      if (hasChanged && (current.hasMoved || previous?.hasMoved) && current.toIndex >= 0) {
+        scheduleOnRN(onMove, current.toIndex, current.hasMoved ? current.overlap : 'none');
+      }
+    },
+  );
+
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: hoverOffset.get() - scrollOffset.get() }, { scale: LIFT_SCALE }],
+  }));
+
+  return (
+    <Animated.View aria-hidden style={[styles.row, positionStyle]}>
+      {children}
+    </Animated.View>
+  );
+}

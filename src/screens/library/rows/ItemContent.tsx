@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
+import { Fill } from '../../../components/layout';
+import { Tile } from '../../../components/Tile';
+import type { ItemRow } from '../../../library/libraryRows';
+import { FolderIcon } from '../FolderIcon';
+import { IconSlot } from './rowLayout';
+import type { ItemText } from './useItemText';
+
+const TextColumn = styled(Fill)<{ $isTall: boolean }>`
+  justify-content: center;
+  min-height: ${({ $isTall }) => ($isTall ? 54 : 42)}px;
+  padding: 6px 0px;
+`;
+
+/** The icon and text of a folder or notebook, for a horizontal container. */
+export function ItemContent({ row, text }: { row: ItemRow; text: ItemText }): ReactElement {
+  const folderWeight = row.depth === 0 ? '600' : '500';
+  return (
+    <>
+      {row.kind === 'folder' ? (
+        <IconSlot>
+          <FolderIcon tint={row.tint} isOpen={row.isExpanded} />
+        </IconSlot>
+      ) : (
+        <Tile emoji={row.notebook.emoji} />
+      )}
+      <TextColumn $isTall={text.detail !== null}>
+        <AppText weight={row.kind === 'folder' ? folderWeight : '400'} numberOfLines={2}>
+          {text.title}
+        </AppText>
+        {text.detail !== null && (
+          <AppText variant="footnote" color="textSubtle" numberOfLines={2}>
+            {text.detail}
+          </AppText>
+        )}
+      </TextColumn>
+    </>
+  );
+}
