@@ -27,7 +27,7 @@ export function Choice<Value extends string>(props: {
   label: string;
   value: Value;
   options: readonly Value[];
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }) {
   return (
     <label className="row">
