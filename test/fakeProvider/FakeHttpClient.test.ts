@@ -12,13 +12,18 @@ function createRequest(fields: Partial<HttpRequest> = {}): HttpRequest {
 }
 
 function createServices() {
-  return createFakeServices({ accounts: [{ id: 'owner' }], pages: { [PAGE_URL]: { body: 'ééé' } } });
+  return createFakeServices({
+    accounts: [{ id: 'owner' }],
+    pages: { [PAGE_URL]: { body: 'ééé' } },
+  });
 }
 
 function startHangingRequest(fields?: Partial<HttpRequest>) {
   const services = createServices();
   services.fakeProvider.queueFault({ fault: 'hang', operations: 'all' });
-  const errorCode = services.httpClient.requestText(createRequest(fields)).catch(({ code }) => code);
+  const errorCode = services.httpClient
+    .requestText(createRequest(fields))
+    .catch(({ code }) => code);
   return { ...services, errorCode };
 }
 
