@@ -12,6 +12,7 @@ export function createPreviewControls(device: BrowserDevice) {
 
   /** After this the app must be reloaded, since it still holds its data in memory. */
   async function removeAppData(): Promise<void> {
+    await services.billingService.simulateReinstall();
     await services.fileSystem.removeAllFiles();
     await services.keyValueStore.removeMany(await services.keyValueStore.getAllKeys());
   }
