@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { URL } from 'whatwg-url-minimum';
+import {
+  getCompletionFailure,
+  getLoadFailure,
+  getNavigationFailure,
+  type SignInFailure,
+} from '../../account/signInFailure';
+import { isAppUrl, SIGN_IN_URL } from '../../api/providerUrls';
+import type { WebPageProps } from '../../components/platformComponents';
+import { useRuntime } from '../../context/RuntimeContext';
+
+interface SignInPageState {
+  /** `clearing`: the web view must not load yet, because it may hold old cookies. */
+  phase: 'clearing' | 'browsing' | 'verifying';
+  host: string;
+  /** 0 to 1, or `null` when no page is loading. */
+  loadProgress: number | null;
+  webPageKey: number;
+  webPageProps: Omit<WebPageProps, 'accessibilityLabel'>;
+  reloadPage(): void;
+}
+
+const INITIAL_PROGRESS = 0.1;
+
+/** Runs one sign-in attempt. The web view's cookies are cleared before it and after it. */
+export function useSignInPage(onFailure: (failure: SignInFailure) => void): SignInPageState {
+  const { account } = useRuntime();
+  const [phase, setPhase] = useState<SignInPageState['phase']>('clearing');
+  const [currentUrl, setCurrentUrl] = useState(SIGN_IN_URL);
+  const [loadProgress, setLoadProgress] = useState<number | null>(INITIAL_PROGRESS);
+  const [webPageKey, setWebPageKey] = useState(0);
+  const verificationRef = useRef<AbortController | null>(null);
+
+  const reportClearFailure = useEffectEvent(() => onFailure('pageFailed'));
+  useEffect(() => {
+    account.clearWebCookies().then(
+      () => setPhase('browsing'),
+      () => reportClearFailure(),
+    );
+    return () => {
+      verificationRef.current?.abort();
+      // The next attempt and the next launch clear them again.
+      account.clearWebCookies().catch(() => undefined);
+    };
+  }, [account]);
+
+  async function verifySignIn(): Promise<void> {
+    const controller = new AbortController();
+    verificationRef.current = controller;
+    setPhase('verifying');
+    try {
+      if (!(await account.completeSignIn({ signal: controller.signal }))) {
+        verificationRef.current = null;
+        setPhase('browsing');
+      }
+    } catch (error) {
+      if (!controller.signal.aborted) {
+        onFailure(getCompletionFailure(error));
+      }
+    }
+  }
+
+  /** Once verification has started, the covered web view no longer decides the result. */
+  function reportPageFailure(failure: SignInFailure | null): void {
+    if (failure !== null && verificationRef.current === null) {
+      onFailure(failure);
+    }
+  }
+
+  return {
+    phase,
+    host: URL.parse(currentUrl)?.host ?? '',
+    loadProgress,
+    webPageKey,
+    reloadPage: () => setWebPageKey(key => key + 1),
+    webPageProps: {
+      url: SIGN_IN_URL,
+      // Any HTTPS host is allowed, because a company account signs in at its own.
+      shouldLoadUrl: url => URL.parse(url)?.protocol === 'https:',
+      onLoadStart(url) {
+        setCurrentUrl(url);
+        setLoadProgress(INITIAL_PROGRESS);
+        reportPageFailure(getNavigationFailure(url));
+      },
+      onLoadProgress: progress => setLoadProgress(progress < 1 ? progress : null),
+      onLoadEnd(url) {
+        setCurrentUrl(url);
+        setLoadProgress(null);
+        reportPageFailure(getNavigationFailure(url));
+        if (isAppUrl(url) && verificationRef.current === null) {
+          void verifySignIn();
+        }
+      },
+      onLoadError: httpStatus => reportPageFailure(getLoadFailure(httpStatus)),
+    },
+  };
+}
