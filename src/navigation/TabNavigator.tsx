@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
 import { TabBarContext } from '../context/TabBarContext';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         tabBar={isTabBarHidden ? renderNothing : renderTabBar}
       >
+        <Tab.Screen name="Library" component={LibraryScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
     </TabBarContext>

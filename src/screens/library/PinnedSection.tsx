@@ -12,7 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/RuntimeContext';
 import { buildPinnedRows, type ItemRow } from '../../library/libraryRows';
 import { layout, radii } from '../../theme/tokens';
-import { FolderIcon } from './FolderIcon';
+import { FolderIcon } from '../shared/FolderIcon';
 import { LONG_PRESS_DELAY_MS } from './rows/rowLayout';
 import { useItemText } from './rows/useItemText';
 import { useItemActions } from './useItemActions';

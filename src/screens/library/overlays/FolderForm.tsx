@@ -10,7 +10,7 @@ import { isValidFolderName } from '../../../library/folderRules';
 import { FOLDER_TINTS, type FolderTint } from '../../../library/layout';
 import type { FolderInput } from '../../../library/layoutEdits';
 import { layout, radii } from '../../../theme/tokens';
-import { FolderIcon } from '../FolderIcon';
+import { FolderIcon } from '../../shared/FolderIcon';
 
 const Swatches = styled(Row)`
   flex-wrap: wrap;

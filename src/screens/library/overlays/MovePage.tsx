@@ -10,7 +10,7 @@ import { useWorkspace } from '../../../context/RuntimeContext';
 import { createMoveValidator } from '../../../library/folderRules';
 import { getParentIds, type ItemRef } from '../../../library/layout';
 import { buildDestinationRows, type FolderRow } from '../../../library/libraryRows';
-import { FolderIcon } from '../FolderIcon';
+import { FolderIcon } from '../../shared/FolderIcon';
 import { IconSlot, RowButton } from '../rows/rowLayout';
 import { useCommands } from '../useCommands';
 

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Fill } from '../../../components/layout';
 import { Tile } from '../../../components/Tile';
 import type { ItemRow } from '../../../library/libraryRows';
-import { FolderIcon } from '../FolderIcon';
+import { FolderIcon } from '../../shared/FolderIcon';
 import { IconSlot } from './rowLayout';
 import type { ItemText } from './useItemText';
 

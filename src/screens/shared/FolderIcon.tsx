@@ -3,7 +3,7 @@ import { Icon } from '../../components/Icon';
 import type { FolderTint } from '../../library/layout';
 import type { ColorName } from '../../theme/colors';
 
-export const TINT_COLORS: Record<FolderTint, ColorName> = {
+const TINT_COLORS: Record<FolderTint, ColorName> = {
   gray: 'folderGray',
   green: 'folderGreen',
   blue: 'folderBlue',
