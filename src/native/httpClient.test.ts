@@ -29,6 +29,12 @@ function receiveText(response) {
   return createClient({ response: { ...RESPONSE, ...response } }).client.requestText(REQUEST);
 }
 
+test('encodes the URL characters that iOS rejects, and no existing escape', async () => {
+  const { client, getNativeRequest } = createClient();
+  await client.requestText({ ...REQUEST, url: 'https://example.com/a%20b?c=1|2&d=5%' });
+  expect(getNativeRequest().url).toBe('https://example.com/a%20b?c=1%7C2&d=5%25');
+});
+
 describe('failures', () => {
   test.each([
     ['network', false, 'notSent'],
@@ -37,10 +43,16 @@ describe('failures', () => {
     ['timeout', true, 'timeout'],
     ['cancelled', false, 'cancelled'],
     ['cancelled', true, 'cancelled'],
-    ['cleartext', false, 'cleartextBlocked'],
   ])('reason %s with hasRequestStarted %s is %s', async (reason, hasRequestStarted, code) => {
     const { client } = createClient({ failure: { reason, hasRequestStarted } });
     await expect(client.requestText(REQUEST)).rejects.toMatchObject({ name: 'HttpError', code });
+  });
+
+  test('an http URL is not sent', async () => {
+    const { client, nativeModule } = createClient();
+    const response = client.requestText({ ...REQUEST, url: 'http://example.com/' });
+    await expect(response).rejects.toMatchObject({ code: 'cleartextBlocked' });
+    expect(nativeModule.sendRequest).not.toHaveBeenCalled();
   });
 
   test('a missing body file is a FileSystemError', async () => {
@@ -83,7 +95,9 @@ describe('bodies', () => {
   });
 
   test('requestBytes decodes base64', async () => {
-    const { client } = createClient({ response: { ...RESPONSE, body: 'AP8=', isBodyBase64: true } });
+    const { client } = createClient({
+      response: { ...RESPONSE, body: 'AP8=', isBodyBase64: true },
+    });
     expect([...(await client.requestBytes(REQUEST)).body]).toEqual([0, 255]);
   });
 

@@ -17,13 +17,12 @@ import type {
 
 /** A comma also follows the weekday of an `Expires` date, but no `name=` follows that comma. */
 const COOKIE_SEPARATOR = /, (?=[^\s;,=]+=)/;
+/** A serialized URL can contain these, and `NSURL` rejects them before iOS 17. */
+const UNSAFE_URL_CHARACTERS = /[\\^`{|}]|%(?![\da-f]{2})/gi;
 
 function getErrorCode({ reason, hasRequestStarted }: NativeHttpFailure): HttpErrorCode {
   if (reason === 'cancelled') {
     return 'cancelled';
-  }
-  if (reason === 'cleartext') {
-    return 'cleartextBlocked';
   }
   if (!hasRequestStarted) {
     return 'notSent';
@@ -55,7 +54,7 @@ export function createHttpClient(
     return {
       requestId: createId(),
       method: request.method,
-      url: request.url,
+      url: request.url.replace(UNSAFE_URL_CHARACTERS, encodeURIComponent),
       headers: request.headers,
       bodyText: request.body?.kind === 'text' ? request.body.text : null,
       bodyFilePath: request.body?.kind === 'file' ? resolvePath(request.body.path) : null,
@@ -73,6 +72,10 @@ export function createHttpClient(
     const { body, signal, onUploadProgress } = request;
     if (signal?.aborted) {
       throw new HttpError('cancelled');
+    }
+    // Debug builds, and iOS on the local network, would otherwise allow cleartext.
+    if (!/^https:/i.test(request.url)) {
+      throw new HttpError('cleartextBlocked');
     }
     const nativeRequest = buildNativeRequest(request, prefersTextBody);
     const cancelRequest = () => nativeModule.cancelRequest(nativeRequest.requestId);

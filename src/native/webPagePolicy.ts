@@ -13,7 +13,11 @@ const NO_LOCAL_ACCESS_PROPS = {
  * iOS gives an incognito view an empty store of its own. Android uses the profile's store, or on an
  * older system web view the default store, and empties it on mount.
  */
-const SEPARATE_COOKIE_STORE_PROPS = { incognito: true, profile: 'isolated' } satisfies WebViewProps;
+const SEPARATE_COOKIE_STORE_PROPS = {
+  incognito: true,
+  profile: 'isolated',
+  thirdPartyCookiesEnabled: false,
+} satisfies WebViewProps;
 
 /** Only sign-in uses the default cookie store, which is the one that `WebCookieStore` can read. */
 export function getIsolationProps(initialUrl: string): WebViewProps {

@@ -28,13 +28,17 @@ const getIntentFilter = (className: string, actionName: string) =>
 
 describe('sources and resources', () => {
   test.each([application, ...components].map(({ name }) => name))('class %s exists', name => {
-    expect(existsSync(resolvePath(`${KOTLIN_DIRECTORY}${name.replaceAll('.', '/')}.kt`))).toBe(true);
+    expect(existsSync(resolvePath(`${KOTLIN_DIRECTORY}${name.replaceAll('.', '/')}.kt`))).toBe(
+      true,
+    );
   });
 
   test('every referenced resource exists', () => {
     const sources = listFiles(ANDROID_DIRECTORY, /\.(kt|xml)$/).map(readText);
     const references = [
-      ...findMatches(sources.join(), /[">]@(\w+\/\w+)["<]/g).filter(name => !name.includes('/abc_')),
+      ...findMatches(sources.join(), /[">]@(\w+\/\w+)["<]/g).filter(
+        name => !name.includes('/abc_'),
+      ),
       ...findMatches(sources.join(), /[ (]R\.(\w+\.\w+)/g).map(name => name.replace('.', '/')),
       `drawable/${/SMALL_ICON_RESOURCE = '(\w+)'/.exec(readText('src/native/notifications.ts'))[1]}`,
     ];
@@ -64,7 +68,10 @@ describe('ways into the app', () => {
   test('the launcher shortcut opens the Quick Panel', () => {
     const [shortcut] = readXml(`${RESOURCE_DIRECTORY}/xml/shortcuts.xml`).shortcuts[0].shortcut;
     const [applicationId] = findMatches(buildScript, /applicationId "(.+)"/g);
-    expect(shortcut.intent[0]).toMatchObject({ data: QUICK_PANEL_URL, targetPackage: applicationId });
+    expect(shortcut.intent[0]).toMatchObject({
+      data: QUICK_PANEL_URL,
+      targetPackage: applicationId,
+    });
   });
 
   test('the Quick Settings tile opens the Quick Panel', () => {

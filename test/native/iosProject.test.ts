@@ -2,13 +2,7 @@ import { existsSync } from 'node:fs';
 import { FILE_EXTENSIONS } from '../../src/imports/files/fileFormats';
 import { QUICK_PANEL_URL, URL_SCHEME } from '../../src/platform/deepLinks';
 import { findMatches, listFiles, readJson, readPlist, readText, resolvePath } from './projectFiles';
-import {
-  expandSettings,
-  getObjects,
-  getPhasePaths,
-  getTarget,
-  objectsById,
-} from './xcodeProject';
+import { expandSettings, getObjects, getPhasePaths, getTarget, objectsById } from './xcodeProject';
 
 const TYPE_IDENTIFIERS_BY_EXTENSION = {
   txt: 'public.plain-text',

@@ -29,7 +29,9 @@ describe.each(listFiles(codegenConfig.jsSrcsDir, /^Native.+\.ts$/))('%s', specPa
   const objectiveCSource = readText(`ios/Sheaf/Modules/${moduleName}.mm`);
 
   test('is registered on Android', () => {
-    expect(kotlinSource).toContain(`${codegenConfig.android.javaPackageName}.Native${baseName}Spec`);
+    expect(kotlinSource).toContain(
+      `${codegenConfig.android.javaPackageName}.Native${baseName}Spec`,
+    );
     expect(readText(`${KOTLIN_DIRECTORY}/SheafPackage.kt`)).toContain(
       `Native${baseName}Spec.NAME to ::${baseName}Module`,
     );

@@ -27,7 +27,7 @@ export type NativeHttpResponse = {
 };
 
 export type NativeHttpFailure = {
-  reason: 'cancelled' | 'timeout' | 'cleartext' | 'bodyFileMissing' | 'network';
+  reason: 'cancelled' | 'timeout' | 'bodyFileMissing' | 'network';
   /** `false` only if no byte of the request was written to a connection. */
   hasRequestStarted: boolean;
 };
