@@ -15,6 +15,7 @@ import type {
   StoreReview,
   WebCookieStore,
 } from '../platform/deviceServices';
+import { parseCookieHeader } from './cookieHeader';
 
 export const appLifecycle: AppLifecycle = {
   // iOS is `inactive` but still on screen under a system dialog.
@@ -50,8 +51,9 @@ export const storeReview: StoreReview = { requestReview };
 
 export const webCookieStore: WebCookieStore = {
   async getCookies(url) {
-    const cookies = await CookieManager.getAsArray(url, { iosCookieStore: 'webKit' });
-    return cookies.map(({ name, value }) => ({ name, value }));
+    // On iOS, `getAsArray` also returns expired cookies and those of other paths and parent hosts.
+    const header = await CookieManager.getCookieHeader(url, { iosCookieStore: 'webKit' });
+    return parseCookieHeader(header);
   },
   async clearCookies() {
     await CookieManager.clearAllStores();
