@@ -13,6 +13,7 @@ import { useWorkspace } from '../context/RuntimeContext';
 import { UpgradeContext } from '../context/UpgradeContext';
 import { useJobAnnouncements } from '../hooks/useJobAnnouncements';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { QuickPanel } from '../screens/quickPanel/QuickPanel';
@@ -69,6 +70,7 @@ export function WorkspaceNavigator({ target, clearTarget }: PendingDeepLink): Re
           <ContextMenuProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Notebook" component={NotebookScreen} />
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="About" component={AboutScreen} />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />

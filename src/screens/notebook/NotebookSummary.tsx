@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Column, Fill, Row } from '../../components/layout';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Tile } from '../../components/Tile';
+import { useWorkspace } from '../../context/RuntimeContext';
+import { useFormatters } from '../../i18n/useFormatters';
+import { getFolderChain, type Notebook } from '../../library/layout';
+import { FolderIcon } from '../shared/FolderIcon';
+
+const NEARLY_FULL_FRACTION = 0.9;
+
+const FolderPath = styled(AppText)`
+  flex-shrink: 1;
+`;
+
+const UsageLine = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 12px;
+`;
+
+/** Opening this screen updates `lastViewedAt`, so the label keeps the earlier time. */
+function useOpenedLabel(notebook: Notebook): string | null {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const [lastViewedAt] = useState(notebook.lastViewedAt);
+  if (lastViewedAt === null) {
+    return null;
+  }
+  const time = formatRelativeTime(lastViewedAt);
+  // These two are capitalized when they stand alone, so each has a sentence of its own.
+  switch (time) {
+    case t('common.time.justNow'):
+      return t('notebook.openedJustNow');
+    case t('common.time.yesterday'):
+      return t('notebook.openedYesterday');
+    default:
+      return t('notebook.opened', { time });
+  }
+}
+
+export function NotebookSummary({ notebook }: { notebook: Notebook }): ReactElement {
+  const { t } = useTranslation();
+  const { library } = useWorkspace();
+  const { title, emoji, sourceCount, folderId, archived } = notebook;
+  const sourceLimit = useStore(library.store, ({ limits }) => limits?.maxSourcesPerNotebook);
+  const folders = useStore(
+    library.store,
+    useShallow(state => getFolderChain(state, folderId)),
+  );
+  const openedLabel = useOpenedLabel(notebook);
+  const usedFraction = sourceLimit ? sourceCount / sourceLimit : 0;
+  const isNearlyFull = usedFraction >= NEARLY_FULL_FRACTION;
+
+  return (
+    <Column $gap={14}>
+      <Row $gap={14}>
+        <Tile emoji={emoji} size={64} />
+        <Fill>
+          <Column $gap={3}>
+            <AppText role="heading" variant="title" numberOfLines={5}>
+              {title || t('common.untitledNotebook')}
+            </AppText>
+            {(folders[0] || archived) && (
+              <Row $gap={6}>
+                {archived && <Badge label={t('notebook.archived')} />}
+                {folders[0] && (
+                  <>
+                    <FolderIcon tint={folders[0].tint} />
+                    <FolderPath variant="footnote" color="textSubtle" numberOfLines={3}>
+                      {folders.map(folder => folder.name).join(' › ')}
+                    </FolderPath>
+                  </>
+                )}
+              </Row>
+            )}
+          </Column>
+        </Fill>
+      </Row>
+      <Column $gap={8}>
+        <UsageLine>
+          <AppText
+            variant="footnote"
+            weight="500"
+            color={isNearlyFull ? 'warning' : 'textSupporting'}
+          >
+            {sourceLimit
+              ? t('notebook.sourcesUsed', { used: sourceCount, count: sourceLimit })
+              : t('common.sourceCount', { count: sourceCount })}
+          </AppText>
+          <AppText variant="footnote" color="textSubtle">
+            {openedLabel}
+          </AppText>
+        </UsageLine>
+        {sourceLimit !== undefined && (
+          <ProgressBar
+            fraction={usedFraction}
+            color={isNearlyFull ? 'warningIndicator' : 'accent'}
+          />
+        )}
+      </Column>
+    </Column>
+  );
+}
