@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useState, type ReactElement } from 'react';
 import { TabBarContext } from '../context/TabBarContext';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { QueueScreen } from '../screens/queue/QueueScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactElement {
         tabBar={isTabBarHidden ? renderNothing : renderTabBar}
       >
         <Tab.Screen name="Library" component={LibraryScreen} />
+        <Tab.Screen name="Queue" component={QueueScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
     </TabBarContext>

@@ -17,6 +17,7 @@ import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { QuickPanel } from '../screens/quickPanel/QuickPanel';
+import { SourceDetailScreen } from '../screens/sourceDetail/SourceDetailScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -71,6 +72,7 @@ export function WorkspaceNavigator({ target, clearTarget }: PendingDeepLink): Re
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Notebook" component={NotebookScreen} />
+              <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="About" component={AboutScreen} />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+/** Decorative: the text beside it says what is running. */
+export function Spinner(): ReactElement {
+  return <ActivityIndicator aria-hidden color={useTheme().colors.accent} />;
+}
