@@ -9,10 +9,11 @@ import {
   formatLinkTarget,
   INLINE_SYNTAX_PATTERN,
 } from './markdownSyntax';
+import type { PageNode } from './pageNode';
 import { resolveWebUrl } from './webUrl';
 
-/** Converts the HTML of one paragraph, heading or table cell. */
-export type ConvertInline = (html: string) => string;
+/** Converts the inline nodes of one paragraph, heading or table cell. */
+export type ConvertInline = (nodes: PageNode[]) => string;
 
 type ConverterNode = Parameters<TranslatorConfigFactory>[0]['node'];
 
@@ -64,5 +65,10 @@ export function createInlineConverter(baseUrl: string, checkDeadline: () => void
       },
     },
   );
-  return html => escapeLineStarts(converter.translate(html).trim());
+  return nodes => {
+    const markdown = nodes.every(node => node.isText)
+      ? escapeInlineText(nodes.map(node => node.textContent).join(''))
+      : converter.translate(nodes.map(node => node.outerHTML).join(''));
+    return escapeLineStarts(markdown.trim());
+  };
 }

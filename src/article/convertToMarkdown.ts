@@ -28,25 +28,25 @@ export async function convertToMarkdown(
   return blocks.filter(Boolean).join('\n\n');
 }
 
-/** An element with a Markdown form of its own, or the HTML of a run of inline nodes. */
-type Block = PageNode | string;
+/** An element with a Markdown form of its own, or a run of inline nodes. */
+type Block = PageNode | PageNode[];
 
 function collectBlocks(parent: PageNode, blocks: Block[] = []): Block[] {
-  let inlineHtml = '';
+  let inlineNodes: PageNode[] = [];
   for (const child of parent.childNodes) {
     if (!isBlockLevel(child)) {
-      inlineHtml += child.outerHTML;
+      inlineNodes.push(child);
       continue;
     }
-    blocks.push(inlineHtml);
-    inlineHtml = '';
+    blocks.push(inlineNodes);
+    inlineNodes = [];
     if (/^(?:H\d|HR|PRE|BLOCKQUOTE|UL|OL)$/.test(child.tagName) || isDataTable(child)) {
       blocks.push(child);
     } else {
       collectBlocks(child, blocks);
     }
   }
-  blocks.push(inlineHtml);
+  blocks.push(inlineNodes);
   return blocks;
 }
 
@@ -61,8 +61,8 @@ function convertChildren(parent: PageNode, convertInline: ConvertInline): string
 }
 
 function convertBlock(block: Block, convertInline: ConvertInline): string {
-  if (typeof block === 'string') {
-    return block.trim() && convertInline(block);
+  if (Array.isArray(block)) {
+    return block.length > 0 ? convertInline(block) : '';
   }
   const convertToLine = (node: PageNode): string =>
     convertChildren(node, convertInline).join(' ').replace(/\s+/g, ' ');

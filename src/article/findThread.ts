@@ -1,11 +1,13 @@
 import type { PageNode } from './pageNode';
 import type { PageDocument } from './parsePage';
-import { getProseLength } from './textMeasures';
+import { getProseLength, getSentenceLengthBefore } from './textMeasures';
 
-const POST_CLASS_PATTERN =
-  /(?:post|message|comment|answer|reply)[-_]*(?:body|content|text|container|wrapper|item)?$/i;
+const POST_WORD_PATTERN = /post|message|comment|answer|reply/i;
+const POST_NAME_PATTERN = new RegExp(
+  `(?:${POST_WORD_PATTERN.source})[-_]*(?:body|content|text|container|wrapper|item)?$`,
+  'i',
+);
 const THREAD_SCHEMA_PATTERN = /QAPage|DiscussionForumPosting/;
-const MIN_SENTENCE_LENGTH = 40;
 /** More text than this before the first post is an article, and the posts are its comments. */
 const MAX_INTRODUCTION_LENGTH = 300;
 const MIN_THREAD_SHARE = 0.6;
@@ -17,50 +19,60 @@ export interface Thread {
   hasSeparateOpening: boolean;
 }
 
-/** Readability keeps one post of a forum thread. This finds all of them by their shared class. */
+interface PostGroup {
+  /** The class, or the id without its number, that the posts share. */
+  name: string;
+  posts: PageNode[];
+  proseLength: number;
+}
+
+/** Readability keeps one post of a forum thread. This finds all of them. */
 export function findThread(page: PageDocument): Thread | null {
-  const [group] = listPostGroups(page.body).sort((first, second) => second.length - first.length);
-  if (!group) {
+  const containers = page.body.querySelectorAll('div,article,section,main,li,td,table');
+  const [group] = listPostGroups(containers).sort(
+    (first, second) => second.proseLength - first.proseLength,
+  );
+  const firstPost = group?.posts[0];
+  if (!firstPost) {
     return null;
   }
-  const { className, posts, postLengths, length } = group;
-  const introductionLength = getSentenceLengthBefore(posts[0]);
-  if (/answer/i.test(className) || hasThreadSchema(page)) {
-    return { posts, hasSeparateOpening: introductionLength > 0 };
+  const { name, posts, proseLength } = group;
+  // A list of frequent questions has several.
+  const questionCount = containers.filter(node => /^question(?: |$)/.test(node.className)).length;
+  if (name === 'answer' && questionCount === 1) {
+    return { posts, hasSeparateOpening: true };
+  }
+  const hasIntroduction = getSentenceLengthBefore(firstPost) > MAX_INTRODUCTION_LENGTH;
+  if (hasThreadSchema(page, containers)) {
+    return { posts, hasSeparateOpening: hasIntroduction || /answer|comment|reply/i.test(name) };
   }
   const isThread =
-    introductionLength <= MAX_INTRODUCTION_LENGTH &&
-    length >= getProseLength(page.body) * MIN_THREAD_SHARE &&
-    postLengths.every(postLength => postLength <= length * MAX_SINGLE_POST_SHARE) &&
-    // Several headlines mean several articles.
-    posts.filter(post => post.querySelectorAll('h1,h2').length > 0).length <= 1;
+    !hasIntroduction &&
+    proseLength >= getProseLength(page.body) * MIN_THREAD_SHARE &&
+    posts.every(post => getProseLength(post) <= proseLength * MAX_SINGLE_POST_SHARE) &&
+    !hasSeveralHeadlines(posts);
   return isThread ? { posts, hasSeparateOpening: false } : null;
 }
 
-interface PostGroup {
-  className: string;
-  posts: PageNode[];
-  postLengths: number[];
-  length: number;
-}
-
-function listPostGroups(body: PageNode): PostGroup[] {
-  const elementsByClass = new Map<string, Set<PageNode>>();
-  for (const element of body.querySelectorAll('div,article,section,li,td,table')) {
-    if (/post|message|comment|answer|reply/i.test(element.className)) {
-      for (const name of element.className
-        .split(/\s+/)
-        .filter(item => POST_CLASS_PATTERN.test(item))) {
-        elementsByClass.set(name, (elementsByClass.get(name) ?? new Set()).add(element));
-      }
+function listPostGroups(containers: PageNode[]): PostGroup[] {
+  const elementsByName = new Map<string, Set<PageNode>>();
+  for (const element of containers.filter(node =>
+    POST_WORD_PATTERN.test(node.className + node.id),
+  )) {
+    const names = [...element.className.split(/\s+/), element.id.replace(/[-_]?\d+$/, '')];
+    for (const name of names.filter(candidate => POST_NAME_PATTERN.test(candidate))) {
+      elementsByName.set(name, (elementsByName.get(name) ?? new Set()).add(element));
     }
   }
-  return Array.from(elementsByClass)
-    .filter(([, elements]) => elements.size > 1)
-    .map(([className, elements]) => {
+  return Array.from(elementsByName)
+    .filter(([name, elements]) => elements.size > 1 || name === 'answer')
+    .map(([name, elements]) => {
       const posts = Array.from(elements).filter(element => !hasAncestorIn(element, elements));
-      const postLengths = posts.map(getProseLength);
-      return { className, posts, postLengths, length: postLengths.reduce((a, b) => a + b, 0) };
+      return {
+        name,
+        posts,
+        proseLength: posts.reduce((sum, post) => sum + getProseLength(post), 0),
+      };
     });
 }
 
@@ -68,32 +80,16 @@ function hasAncestorIn({ parentNode }: PageNode, elements: Set<PageNode>): boole
   return parentNode !== null && (elements.has(parentNode) || hasAncestorIn(parentNode, elements));
 }
 
-function hasThreadSchema(page: PageDocument): boolean {
-  return page
-    .querySelectorAll('script,div,article,main,section')
-    .some(node =>
-      THREAD_SCHEMA_PATTERN.test(
-        node.tagName === 'SCRIPT' ? node.textContent : (node.getAttribute('itemtype') ?? ''),
-      ),
-    );
+function hasThreadSchema(page: PageDocument, containers: PageNode[]): boolean {
+  return [
+    ...page.head.querySelectorAll('script').map(script => script.textContent),
+    ...containers.map(container => container.getAttribute('itemtype')),
+  ].some(schema => schema !== null && THREAD_SCHEMA_PATTERN.test(schema));
 }
 
-/** Sums the sentence-length text that precedes `start` in the body, outside links and headings. */
-function getSentenceLengthBefore(start: PageNode | undefined): number {
-  let length = 0;
-  for (let node = start ?? null; node && node.tagName !== 'BODY'; node = node.parentNode) {
-    for (let sibling = node.previousSibling; sibling; sibling = sibling.previousSibling) {
-      length += getSentenceLength(sibling);
-    }
-  }
-  return length;
-}
-
-function getSentenceLength(node: PageNode): number {
-  if (node.tagName === '') {
-    return node.textContent.length >= MIN_SENTENCE_LENGTH ? node.textContent.length : 0;
-  }
-  return /^(?:A|H\d)$/.test(node.tagName)
-    ? 0
-    : node.childNodes.reduce((length, child) => length + getSentenceLength(child), 0);
+/** Blogs also use the class "post": for an article and for the teasers of other articles. */
+function hasSeveralHeadlines(posts: PageNode[]): boolean {
+  const countPostsWith = (tags: string): number =>
+    posts.filter(post => post.querySelectorAll(tags).length > 0).length;
+  return countPostsWith(countPostsWith('h1') > 0 ? 'h1,h2,h3,h4,h5,h6' : 'h2') > 1;
 }

@@ -4,6 +4,7 @@ import { getProseLength } from './textMeasures';
 const MIN_ARTICLE_LENGTH = 140;
 /** A longer text that mentions these phrases is an article about them. */
 const MAX_INTERSTITIAL_LENGTH = 800;
+const MAX_LOGIN_FORM_LENGTH = 500;
 const MAX_UNDECODED_SHARE = 0.05;
 const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/g;
 const INTERSTITIAL_PATTERN = new RegExp(
@@ -31,7 +32,8 @@ export function isArticleContent(content: PageNode, hasPasswordField: boolean): 
   }
   // A CJK character says about as much as two Latin letters.
   const isLongEnough = proseLength + countMatches(text, CJK_PATTERN) >= MIN_ARTICLE_LENGTH;
-  return isLongEnough && !hasPasswordField && !INTERSTITIAL_PATTERN.test(text);
+  const isLoginForm = hasPasswordField && proseLength <= MAX_LOGIN_FORM_LENGTH;
+  return isLongEnough && !isLoginForm && !INTERSTITIAL_PATTERN.test(text);
 }
 
 function countMatches(text: string, pattern: RegExp): number {

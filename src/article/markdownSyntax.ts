@@ -1,6 +1,6 @@
 /** Characters that can start inline Markdown, raw HTML or an entity. `snake_case` cannot. */
 export const INLINE_SYNTAX_PATTERN =
-  /[\\`*[\]]|<(?!\s)|&(?=#?\w+;)|~(?=~)|_(?![a-z\d])|(?<![a-z\d])_/gi;
+  /(?=[\\`*[\]<&~_])(?:[\\`*[\]]|<(?!\s)|&(?=#?\w+;)|~(?=~)|_(?![^\W_])|(?<![^\W_])_)/g;
 
 export function escapeInlineText(text: string): string {
   return text.replace(INLINE_SYNTAX_PATTERN, '\\$&');

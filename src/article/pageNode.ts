@@ -29,6 +29,7 @@ function escapeHtml(text: string): string {
 export class PageNode {
   readonly ownerDocument: NodeOwner;
   readonly nodeType: number;
+  readonly isText: boolean;
   /** Upper case; empty for a text node. */
   tagName: string;
   className = '';
@@ -44,7 +45,8 @@ export class PageNode {
 
   constructor(ownerDocument: NodeOwner, tagName: string, text: string | null = null) {
     this.ownerDocument = ownerDocument;
-    this.nodeType = text === null ? ELEMENT_NODE : TEXT_NODE;
+    this.isText = text !== null;
+    this.nodeType = this.isText ? TEXT_NODE : ELEMENT_NODE;
     this.tagName = tagName;
     this.text = text;
   }
@@ -97,7 +99,7 @@ export class PageNode {
   }
 
   get outerHTML(): string {
-    if (this.nodeType === TEXT_NODE) {
+    if (this.isText) {
       return escapeHtml(this.readText());
     }
     const name = this.tagName.toLowerCase();
@@ -218,7 +220,7 @@ export class PageNode {
 /** Returns the first element among `start` and its following siblings. */
 function findElement(start: PageNode | null): PageNode | null {
   let node = start;
-  while (node && node.nodeType !== ELEMENT_NODE) {
+  while (node?.isText) {
     node = node.nextSibling;
   }
   return node;
@@ -226,7 +228,7 @@ function findElement(start: PageNode | null): PageNode | null {
 
 function collectElements(parent: PageNode, tagNames: string[] | null, elements: PageNode[]): void {
   for (let child = parent.firstChild; child; child = child.nextSibling) {
-    if (child.nodeType === ELEMENT_NODE) {
+    if (!child.isText) {
       if (tagNames === null || tagNames.includes(child.tagName)) {
         elements.push(child);
       }

@@ -4,7 +4,7 @@ import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH } from './articleLimits';
 import { isSkippedElement } from './elementFilter';
 import type { ExtractionMonitor } from './extractionMonitor';
 import { PageNode, type NodeOwner } from './pageNode';
-import { stripNonContent } from './stripNonContent';
+import { compactHtml } from './compactHtml';
 
 const PARSE_CHUNK_LENGTH = 32_768;
 const ROOT_TAGS = new Set(['html', 'head', 'body']);
@@ -58,7 +58,7 @@ export class PageDocument implements NodeOwner {
 export async function parsePage(html: string, monitor: ExtractionMonitor): Promise<PageDocument> {
   const page = new PageDocument(monitor.checkDeadline);
   const parser = createParser(page, page.body);
-  const content = stripNonContent(html);
+  const content = compactHtml(html);
   for (let index = 0; index < content.length; index += PARSE_CHUNK_LENGTH) {
     parser.write(content.slice(index, index + PARSE_CHUNK_LENGTH));
     await monitor.yieldThread();

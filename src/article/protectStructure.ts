@@ -54,7 +54,7 @@ function flattenCodeBlock(page: PageDocument, pre: PageNode): void {
 function readCode(parent: PageNode): string {
   let code = '';
   for (let node = parent.firstChild; node; node = node.nextSibling) {
-    if (node.tagName === '') {
+    if (node.isText) {
       code += node.textContent;
     } else if (node.tagName === 'BR') {
       code += '\n';

@@ -30,7 +30,7 @@ export function readBodyMetadata(page: PageDocument): ReadabilityMetadata {
     (times.length === 1 ? times[0] : undefined);
   return {
     title: page.querySelectorAll('h1')[0]?.textContent,
-    byline: byline && byline.length <= MAX_BYLINE_LENGTH ? byline : null,
+    byline: byline && byline.length <= MAX_BYLINE_LENGTH ? byline.split(/ [|·•-] /)[0] : null,
     publishedTime: dateElement?.getAttribute('datetime') ?? dateElement?.getAttribute('content'),
   };
 }

@@ -15,7 +15,9 @@ const CLASS_PATTERNS = {
   article: createClassPattern(`${COMMON_WORDS}|caption|credit|byline|date|timestamp`),
   documentation: createClassPattern(COMMON_WORDS),
   // In a thread, the author and the date of each post are content.
-  thread: createClassPattern(`${COMMON_WORDS}|signature|action|button|control|menu|reaction|vote`),
+  thread: createClassPattern(
+    `${COMMON_WORDS}|signature|action|button|control|menu|reaction|vote|extra|badge|rank|user-title`,
+  ),
 };
 
 export type PageKind = keyof typeof CLASS_PATTERNS;
@@ -27,9 +29,9 @@ export function removeClutter(parent: PageNode, pageKind: PageKind): void {
   }
   const nodes = parent.childNodes;
   // An element inside a sentence is part of it.
-  const isSentence = nodes.some(node => node.tagName === '' && /[^\s|·•]/.test(node.textContent));
+  const isSentence = nodes.some(node => node.isText && /[^\s|·•]/.test(node.textContent));
   for (const element of nodes) {
-    if (element.tagName === '') {
+    if (element.isText) {
       continue;
     }
     const isInSentence = isSentence && !/^(?:DIV|P|FIGCAPTION|NOSCRIPT)$/.test(element.tagName);
@@ -47,7 +49,12 @@ function isClutter(element: PageNode, pageKind: PageKind): boolean {
     tagName === 'NOSCRIPT' ||
     (tagName === 'FIGCAPTION' && pageKind === 'article') ||
     (className !== '' && CLASS_PATTERNS[pageKind].test(splitCamelCase(className)));
-  return isCandidate && getTextLength(element) <= MAX_CLUTTER_LENGTH;
+  return (
+    isCandidate &&
+    getTextLength(element) <= MAX_CLUTTER_LENGTH &&
+    // An embedded social post is a quotation.
+    element.querySelectorAll('blockquote').length === 0
+  );
 }
 
 function splitCamelCase(name: string): string {

@@ -1,12 +1,20 @@
 import { URL } from 'whatwg-url-minimum';
 
+/** Parsing is slow on Hermes, and most links are already in the form that it would return. */
+const NORMAL_URL_PATTERN =
+  /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+(?:\/(?:[\w-][\w.-]*)?)+(?:\?[\w%&=.-]*)?(?:#[\w-]*)?$/;
+
 /** Returns the absolute URL without credentials, or `null` unless it is a valid http(s) URL. */
 export function resolveWebUrl(reference: string, baseUrl?: string): string | null {
+  if (NORMAL_URL_PATTERN.test(reference)) {
+    return reference;
+  }
   const url = URL.parse(reference, baseUrl);
   if (url?.protocol !== 'https:' && url?.protocol !== 'http:') {
     return null;
   }
-  url.username = '';
-  url.password = '';
+  if (url.username || url.password) {
+    url.username = url.password = '';
+  }
   return url.href;
 }
