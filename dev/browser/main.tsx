@@ -21,6 +21,10 @@ async function startPreview(): Promise<void> {
   // `BottomSheetTextInput` throws on blur in a browser, which has no keyboard to avoid.
   const components = { WebPage: createWebPage(device), SheetTextInput: TextInput };
   const runtime = createRuntime(device.services);
+  runtime.settings.store.subscribe(({ appearance }) => {
+    // The system bars and the web view follow the app's theme.
+    document.getElementById('phone')!.style.colorScheme = appearance === 'system' ? '' : appearance;
+  });
   createRoot(appElement).render(<App runtime={runtime} components={components} />);
   createRoot(document.getElementById('dev-panel')!).render(<DevPanel controls={controls} />);
   window.sheafPreview = controls;

@@ -13,7 +13,6 @@
 :root {
   color-scheme: light dark;
   --page: light-dark(#e7e8ec, #08080a);
-  --screen: light-dark(#f7f8fa, #101010);
   --top-inset: 47px;
   --bottom-inset: 34px;
   --phone-margin: 0px;
@@ -32,7 +31,7 @@ body {
   position: relative;
   height: 100%;
   overflow: clip;
-  background: var(--screen);
+  background: light-dark(#f7f8fa, #101010);
 }
 
 #app {
@@ -58,18 +57,16 @@ body {
   display: none;
 }
 
-/* White with `difference` is legible over both of the app's themes. */
 #system-bars {
   position: absolute;
   inset: 0;
   box-sizing: border-box;
   justify-content: space-between;
   padding: 17px 28px 0 50px;
-  color: #fff;
+  color: light-dark(#111827, #f3f4f6);
   font-size: 16px;
   font-weight: 600;
   line-height: 14px;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
