@@ -25,9 +25,11 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupLibraryMocks.js'],
-      // The compiled build throws on a re-render under Jest; Metro also loads `src`.
+      // Metro loads `src`. The compiled builds lose their worklets or throw on a re-render.
       moduleNameMapper: {
         '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },
     },
   ],
