@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import { emulateLayout } from './emulateLayout';
 
 const FRAME_MEDIA_QUERY = '(min-width: 880px) and (min-height: 560px)';
 /** Just under the app's long-press delay. */
@@ -67,6 +68,7 @@ function preventScrollAfterHold(appElement: HTMLElement): void {
 
 export function emulatePhone(appElement: HTMLElement, options: PhoneOptions): void {
   emulateWindow(appElement, options);
+  emulateLayout(appElement);
   preventScrollAfterHold(appElement);
   if (options.fontScale !== 1) {
     emulateFontScale(Text, options.fontScale);

@@ -31,11 +31,11 @@ export function LiftedRow({ values, onMove, children }: LiftedRowProps): ReactEl
 
   useAnimatedReaction(
     () => {
-      const distance = hoverOffset.get() - placeholderOffset.get();
+      const distance = hoverOffset.value - placeholderOffset.value;
       const direction: DragOverlap = distance < 0 ? 'above' : 'below';
       return {
-        hasMoved: Math.abs(hoverAnim.get()) > MOVE_THRESHOLD,
-        toIndex: spacerIndexAnim.get(),
+        hasMoved: Math.abs(hoverAnim.value) > MOVE_THRESHOLD,
+        toIndex: spacerIndexAnim.value,
         overlap: Math.abs(distance) > OVERLAP_THRESHOLD ? direction : ('none' as const),
       };
     },
@@ -51,7 +51,7 @@ export function LiftedRow({ values, onMove, children }: LiftedRowProps): ReactEl
   );
 
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: hoverOffset.get() - scrollOffset.get() }, { scale: LIFT_SCALE }],
+    transform: [{ translateY: hoverOffset.value - scrollOffset.value }, { scale: LIFT_SCALE }],
   }));
 
   return (
