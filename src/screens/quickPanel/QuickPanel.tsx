@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import type { ProFeature } from '../../billing/planLimits';
 import { BottomSheet } from '../../components/overlay/BottomSheet';
 import { useToast } from '../../components/overlay/Toast';
 import { useServices, useWorkspace } from '../../context/RuntimeContext';
@@ -22,12 +20,6 @@ export function QuickPanel(): ReactElement {
   const isUpgradePromptPending = useStore(drafts.store, state => state.isUpgradePromptPending);
   const rejectedShareCount = useStore(drafts.store, state => state.rejectedShareCount);
 
-  /** The sheet stays mounted below the Paywall, so the draft is waiting afterwards. */
-  function openPaywall(feature: ProFeature): void {
-    Keyboard.dismiss();
-    void requestUpgrade(feature);
-  }
-
   function confirmSend(message: string): void {
     haptics.playEffect('notificationSuccess');
     showToast({
@@ -44,7 +36,7 @@ export function QuickPanel(): ReactElement {
 
   const promptUpgrade = useEffectEvent(() => {
     drafts.dismissUpgradePrompt();
-    openPaywall('files');
+    void requestUpgrade('files');
   });
   useEffect(() => {
     if (isUpgradePromptPending) {
@@ -63,7 +55,7 @@ export function QuickPanel(): ReactElement {
 
   return (
     <BottomSheet isOpen={isOpen} onClose={drafts.closePanel}>
-      <PanelPages onSent={confirmSend} onProRequired={openPaywall} />
+      <PanelPages onSent={confirmSend} onProRequired={requestUpgrade} />
     </BottomSheet>
   );
 }
