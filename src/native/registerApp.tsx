@@ -1,13 +1,15 @@
-import { AppRegistry } from 'react-native';
+import { Appearance, AppRegistry } from 'react-native';
 import App from '../../App';
 import { name as componentName } from '../../app.json';
 import type { Services } from '../platform/services';
 import { createRuntime } from '../runtime/createRuntime';
 import { nativeComponents } from './nativeComponents';
+import { syncColorScheme } from './syncColorScheme';
 
 /** The runtime is created outside React, so the queue outlives a recreated Android activity. */
 export function registerApp(services: Services): void {
   const runtime = createRuntime(services);
+  syncColorScheme(runtime.settings.store, Appearance.setColorScheme);
   const Root = () => <App runtime={runtime} components={nativeComponents} />;
   AppRegistry.registerComponent(componentName, () => Root);
 }

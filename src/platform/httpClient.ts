@@ -34,7 +34,7 @@ export interface HttpResponse<Body> {
 export type HttpErrorCode =
   /** No request byte left the device (DNS, connect or TLS failure), so a resend is safe. */
   | 'notSent'
-  /** The system's transport security refused an `http://` URL. */
+  /** The URL is not `https://`, and the phone allows no cleartext. */
   | 'cleartextBlocked'
   | 'timeout'
   | 'connectionLost'

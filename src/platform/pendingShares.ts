@@ -1,8 +1,9 @@
 import type { Unsubscribe } from './deviceServices';
 
 /**
- * Native code copies each incoming share to `pending-shares/<shareId>/` in the `FileSystem` and
- * writes `manifest.json` last. JavaScript removes the directory once the draft is persisted.
+ * Native code copies each incoming share to its own directory and writes `manifest.json` last.
+ * `collectShares` moves it to `pending-shares/<shareId>/` in the `FileSystem`, and JavaScript
+ * removes it once the draft is persisted.
  */
 export const PENDING_SHARES_DIRECTORY = 'pending-shares';
 export const SHARE_MANIFEST_FILE_NAME = 'manifest.json';
@@ -27,7 +28,7 @@ export interface ShareManifest {
 }
 
 export interface PendingShares {
-  /** Moves completed shares from the iOS App Group into `PENDING_SHARES_DIRECTORY`. */
+  /** Moves completed shares from the native inbox directory into `PENDING_SHARES_DIRECTORY`. */
   collectShares(): Promise<void>;
   /** Calls `listener` after native code completes a share while the app runs. */
   subscribe(listener: () => void): Unsubscribe;
