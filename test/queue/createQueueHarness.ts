@@ -1,5 +1,6 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { createAccount } from '../../src/account/createAccount';
+import type { ProviderClient } from '../../src/api/providerTypes';
 import { PLAN_LIMITS, type Tier } from '../../src/billing/planLimits';
 import { createImportQueue } from '../../src/imports/queue/createImportQueue';
 import type { JobContent, JobInput } from '../../src/imports/queue/job';
@@ -17,6 +18,14 @@ export const ACCOUNT_ID = 'reader';
 export const NOTEBOOK_ID = 'notebook-a';
 export const OTHER_NOTEBOOK_ID = 'notebook-b';
 
+export const THREE_PARAGRAPHS = 'First paragraph.\n\nSecond paragraph.\n\nThird paragraph.';
+export const ONE_PARAGRAPH_LIMITS = { maxCharacterCount: 20, maxByteCount: 1_000 };
+
+/** Each text is also its job's id. */
+export function createTextInputs(texts: string[]): JobInput[] {
+  return texts.map(text => ({ id: text, notebookRemoteId: NOTEBOOK_ID, kind: 'text', text }));
+}
+
 export interface DeviceOptions {
   pages?: FakePages;
   maxSourcesPerNotebook?: number;
@@ -32,12 +41,12 @@ export function createQueueDevice({ pages, maxSourcesPerNotebook = 50 }: DeviceO
 }
 
 export type LaunchOptions = Pick<QueueOptions, 'getPlanLimits' | 'getSettings'> &
-  Partial<QueueOptions>;
+  Partial<QueueOptions> & { wrapProvider?: (provider: ProviderClient) => ProviderClient };
 
 /** Loads the real account and creates its queue, as the app does. The queue is not loaded. */
 export async function createApp(
   services: Services,
-  options: LaunchOptions,
+  { wrapProvider = provider => provider, ...options }: LaunchOptions,
   signInIfNeeded: (account: ReturnType<typeof createAccount>) => Promise<void>,
 ) {
   const { records } = createStorage(services.keyValueStore, services.clock);
@@ -51,7 +60,7 @@ export async function createApp(
   const queue = createImportQueue({
     services,
     storage,
-    provider: account.getProviderClient(accountEmailHash),
+    provider: wrapProvider(account.getProviderClient(accountEmailHash)),
     accountStore: account.store,
     getKnownSourceUrls: () => [],
     onNotebookRead() {},

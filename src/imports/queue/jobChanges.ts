@@ -35,9 +35,8 @@ export function changeChunk(job: Job, index: number, change: Partial<Chunk>): Jo
   return { ...job, chunks };
 }
 
-/** Moves an active job to a running state, which ends its wait for a retry. */
 export function startJob(job: Job, state: 'converting' | 'chunking' | 'uploading'): Job {
-  return job.state === state ? job : { ...job, state, errorCode: null, retry: null };
+  return job.state === state ? job : { ...job, state };
 }
 
 /** Gives a failed or cancelled job a new series of attempts. */

@@ -56,17 +56,21 @@ export function createNotebookReader(options: QueueOptions, signal: AbortSignal)
     return { notebook, startedAt };
   }
 
-  async function startNextRead(notebookId: string): Promise<NotebookSnapshot> {
+  /** All callers await one promise, so that jobs continue in the order in which they asked. */
+  function scheduleRead(notebookId: string): Promise<NotebookSnapshot> {
     const entry = getEntry(notebookId);
-    const startedAt = services.clock.getMonotonicTime();
-    entry.nextRead = null;
-    entry.lastRead = { startedAt, snapshot: readNotebook(notebookId, startedAt) };
-    try {
-      return await entry.lastRead.snapshot;
-    } catch (error) {
-      entry.lastRead = null;
-      throw error;
-    }
+    const snapshot: Promise<NotebookSnapshot> = entry.runSerially(async () => {
+      const startedAt = services.clock.getMonotonicTime();
+      entry.nextRead = null;
+      entry.lastRead = { startedAt, snapshot };
+      try {
+        return await readNotebook(notebookId, startedAt);
+      } catch (error) {
+        entry.lastRead = null;
+        throw error;
+      }
+    });
+    return snapshot;
   }
 
   return {
@@ -75,7 +79,7 @@ export function createNotebookReader(options: QueueOptions, signal: AbortSignal)
       if (entry.lastRead !== null && entry.lastRead.startedAt > startedAfter) {
         return entry.lastRead.snapshot;
       }
-      entry.nextRead ??= entry.runSerially(() => startNextRead(notebookId));
+      entry.nextRead ??= scheduleRead(notebookId);
       return entry.nextRead;
     },
     listSourceIds(notebookId) {

@@ -6,7 +6,7 @@ import { isJobRunning } from './jobStates';
 import type { QueueContext } from './queueContext';
 import { getPollDelayMs, LATE_COMMIT_WINDOW_MS } from './retryPolicy';
 import { listUnresolvedAddKeys } from './sourceMatching';
-import { getNextStep, REQUEUE_STEP, type Step } from './steps/getNextStep';
+import { END_RETRY_WAIT_STEP, getNextStep, REQUEUE_STEP, type Step } from './steps/getNextStep';
 import { runStep, type StepRun } from './steps/runStep';
 import type { JobTiming } from './steps/step';
 
@@ -132,27 +132,20 @@ export function createScheduler(queue: QueueContext): Scheduler {
     });
   }
 
-  /** Starts a step of `job` if it can. Returns the time until one is due, if time is what it lacks. */
-  function scheduleJob(job: Job, step: Step, unresolvedAddKeys: Set<string>): number {
+  /** Returns the step to start once its delay has passed, or `null` if the job can only wait. */
+  function chooseStep(job: Job, step: Step, unresolvedAddKeys: Set<string>): Step | null {
     if (areConditionsMet(job, step)) {
-      const waitMs = getWaitMs(job, step);
-      if (waitMs > 0) {
-        return waitMs;
+      if (getWaitMs(job, step) > 0) {
+        return step;
+      }
+      if (job.retry !== null) {
+        return END_RETRY_WAIT_STEP;
       }
       if (canStartStep(step, unresolvedAddKeys)) {
-        startStep(job, step);
-        return Infinity;
+        return step;
       }
     }
-    if (!isJobRunning(job)) {
-      return Infinity;
-    }
-    const waitMs = getWaitMs(job, REQUEUE_STEP);
-    if (waitMs > 0) {
-      return waitMs;
-    }
-    startStep(job, REQUEUE_STEP);
-    return Infinity;
+    return isJobRunning(job) ? REQUEUE_STEP : null;
   }
 
   /** A failure leaves hidden records, which a later pass removes. */
@@ -176,9 +169,16 @@ export function createScheduler(queue: QueueContext): Scheduler {
     const unresolvedAddKeys = new Set(listUnresolvedAddKeys(jobs));
     let nextPassDelayMs = Infinity;
     for (const job of jobs.filter(({ id }) => !runs.has(id))) {
-      const step = getNextStep(job);
-      if (step !== null) {
-        nextPassDelayMs = Math.min(nextPassDelayMs, scheduleJob(job, step, unresolvedAddKeys));
+      const nextStep = getNextStep(job);
+      const step = nextStep && chooseStep(job, nextStep, unresolvedAddKeys);
+      if (step === null) {
+        continue;
+      }
+      const waitMs = getWaitMs(job, step);
+      if (waitMs > 0) {
+        nextPassDelayMs = Math.min(nextPassDelayMs, waitMs);
+      } else {
+        startStep(job, step);
       }
     }
     purgeDeletedJobs();

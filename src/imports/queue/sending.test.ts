@@ -1,13 +1,11 @@
-import { createQueueHarness, NOTEBOOK_ID } from '../../../test/queue/createQueueHarness';
+import {
+  createQueueHarness,
+  createTextInputs,
+  NOTEBOOK_ID,
+  ONE_PARAGRAPH_LIMITS,
+  THREE_PARAGRAPHS,
+} from '../../../test/queue/createQueueHarness';
 import { ProRequiredError } from '../../billing/planLimits';
-import type { JobInput } from './job';
-
-const THREE_PARAGRAPHS = 'First paragraph.\n\nSecond paragraph.\n\nThird paragraph.';
-const ONE_PARAGRAPH_LIMITS = { maxCharacterCount: 20, maxByteCount: 1000 };
-
-function createTextInputs(texts: string[]): JobInput[] {
-  return texts.map(text => ({ id: text, notebookRemoteId: NOTEBOOK_ID, kind: 'text', text }));
-}
 
 describe('a text job', () => {
   test('reaches done with its text in the notebook', async () => {

@@ -17,6 +17,13 @@ export interface Step {
   run(context: StepContext): Promise<StepResult>;
 }
 
+/** Clears a retry that is due, so that the job no longer shows a countdown. */
+export const END_RETRY_WAIT_STEP: Step = {
+  kind: 'requeue',
+  run: ({ updateJob }) =>
+    updateJob(job => (job.retry === null ? job : { ...job, retry: null, errorCode: null })),
+};
+
 /** Returns a running job to `queued`, because its next step has to wait. */
 export const REQUEUE_STEP: Step = {
   kind: 'requeue',

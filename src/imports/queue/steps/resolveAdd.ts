@@ -53,11 +53,14 @@ export async function resolveAdd(context: StepContext, chunk: Chunk): Promise<St
   if (startedAt < timing.commitDeadline) {
     return 'poll';
   }
-  if (match.kind !== 'absent') {
+  const { deferredFailure } = timing;
+  const failure = deferredFailure && explainFailure(context, deferredFailure, notebook);
+  // When a full notebook refuses an add, an unexplained row is the one that filled it.
+  const isAbsent =
+    match.kind === 'absent' || (match.kind === 'unexplained' && failure?.code === 'notebookFull');
+  if (!isAbsent) {
     return updateJob(job => markUnconfirmed(job, chunk, time));
   }
-  const failure =
-    timing.deferredFailure && explainFailure(context, timing.deferredFailure, notebook);
   return updateJob(job => {
     const changedJob = changeChunk(job, chunk.index, { state: 'absent' });
     return failure === null ? changedJob : applyFailure(changedJob, failure, time);

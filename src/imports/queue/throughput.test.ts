@@ -1,0 +1,70 @@
+import {
+  createQueueHarness,
+  createTextInputs,
+  type QueueHarness,
+} from '../../../test/queue/createQueueHarness';
+
+const TWENTY_TEXTS = Array.from({ length: 20 }, (_, index) => `text-${index}`);
+
+function countRequests({ services }: QueueHarness) {
+  return services.httpClient.requests.length;
+}
+
+test('one capture with a warm session takes 2 requests', async () => {
+  const harness = await createQueueHarness();
+  const earlierCount = countRequests(harness);
+  await harness.sendText();
+  expect(countRequests(harness) - earlierCount).toBe(2);
+});
+
+test('20 texts take 21 requests', async () => {
+  const harness = await createQueueHarness();
+  harness.fakeProvider.getLatencyMs = operation => (operation === 'addText' ? 1_000 : 200);
+  const earlierCount = countRequests(harness);
+  await harness.queue.enqueueJobs(createTextInputs(TWENTY_TEXTS));
+  await harness.clock.advanceTime(60_000);
+  expect(harness.getSources()).toHaveLength(20);
+  expect(countRequests(harness) - earlierCount).toBe(21);
+});
+
+test('4 adds are in flight into one notebook', async () => {
+  const harness = await createQueueHarness();
+  harness.fakeProvider.queueFault({ fault: 'hang', count: 'unlimited' });
+  await harness.queue.enqueueJobs(createTextInputs(TWENTY_TEXTS));
+  await harness.clock.advanceTime(1_000);
+  expect(harness.fakeProvider.countRequests('addText')).toBe(4);
+});
+
+test.each([
+  [1, 0],
+  [4, 60_000],
+])('%i adds are in flight %i ms after a rate limit', async (expectedCount, delayMs) => {
+  const harness = await createQueueHarness();
+  harness.fakeProvider.queueFault('status8');
+  await harness.queue.cancelJobs([await harness.sendText()]);
+  await harness.clock.advanceTime(delayMs);
+  harness.fakeProvider.queueFault({ fault: 'hang', count: 'unlimited' });
+  await harness.queue.enqueueJobs(createTextInputs(TWENTY_TEXTS));
+  await harness.clock.advanceTime(1_000);
+  expect(harness.fakeProvider.countRequests('addText') - 1).toBe(expectedCount);
+});
+
+test('a progress event writes nothing and replaces no job, with 2,000 in the history', async () => {
+  const harness = await createQueueHarness();
+  const doneJob = harness.getJob(await harness.sendText());
+  const history = Array.from({ length: 2_000 }, (_, index) => ({ ...doneJob, id: `old-${index}` }));
+  await harness.storage.records.writeRecords(
+    Object.fromEntries(history.map(job => [`jobs/${job.id}`, job])),
+  );
+  await harness.restartApp();
+  harness.services.httpClient.uploadDurationMs = 10_000;
+  const jobId = await harness.sendFile('notes.txt', 'a'.repeat(100));
+  const { jobs } = harness.queue.store.getState();
+  const { writeCount } = harness.services.keyValueStore;
+
+  await harness.clock.advanceTime(5_000);
+
+  expect(harness.queue.store.getState().stepProgress).toEqual({ [jobId]: 0.5 });
+  expect(harness.queue.store.getState().jobs).toBe(jobs);
+  expect(harness.services.keyValueStore.writeCount).toBe(writeCount);
+});
