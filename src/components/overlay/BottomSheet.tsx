@@ -15,6 +15,7 @@ import styled from 'styled-components/native';
 import { layout, motion, radii } from '../../theme/tokens';
 import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
+import { useToastAboveSheet } from './Toast';
 
 /** In points, or `'100%'` for the whole height below the status bar. */
 export type SheetHeight = number | '100%';
@@ -112,6 +113,7 @@ function AnimatedSheet({ isOpen, onClose, children }: BottomSheetProps): ReactEl
 export function BottomSheet(props: BottomSheetProps): ReactElement | null {
   const { isOpen, onClose } = props;
   const [isMounted, setIsMounted] = useState(isOpen);
+  useToastAboveSheet(isOpen);
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }

@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { layout, radii } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -25,6 +26,8 @@ export interface Toast {
 export type ShowToast = (toast: Toast) => void;
 
 const ShowToastContext = createContext<ShowToast>(() => undefined);
+/** Registers an open sheet, and returns the function that unregisters it. */
+const RegisterSheetContext = createContext<(() => () => void) | null>(null);
 
 const Anchor = styled.View`
   position: absolute;
@@ -61,6 +64,14 @@ const ActionButton = styled(Touchable)`
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const bottom = useBottomOffset() + layout.bottomBarHeight + 12;
+  const top = useSafeAreaInsets().top + 8;
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const registerSheet = useCallback(() => {
+    // An action belongs to the screen that the sheet now covers.
+    setToast(currentToast => (currentToast?.action ? null : currentToast));
+    setOpenSheetCount(count => count + 1);
+    return () => setOpenSheetCount(count => count - 1);
+  }, []);
   const showToast = useCallback<ShowToast>(newToast => {
     AccessibilityInfo.announceForAccessibility(newToast.message);
     setToast({ ...newToast });
@@ -73,9 +84,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
   return (
     <ShowToastContext value={showToast}>
-      {children}
+      <RegisterSheetContext value={registerSheet}>{children}</RegisterSheetContext>
       {toast && (
-        <Anchor style={{ bottom }}>
+        <Anchor style={openSheetCount > 0 ? { top } : { bottom }}>
           <Pill role="status">
             <Message variant="callout" color="actionText" numberOfLines={4}>
               {toast.message}
@@ -102,4 +113,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 /** Returns a function that shows a toast, replacing the current one, and announces it. */
 export function useToast(): ShowToast {
   return useContext(ShowToastContext);
+}
+
+/** Shows toasts at the top while `isSheetOpen`, so that they do not cover the sheet's controls. */
+export function useToastAboveSheet(isSheetOpen: boolean): void {
+  const registerSheet = useContext(RegisterSheetContext);
+  useEffect(() => (isSheetOpen ? registerSheet?.() : undefined), [isSheetOpen, registerSheet]);
 }

@@ -1,7 +1,7 @@
 export const quickPanel = {
   text: 'Text',
   textPlaceholder: 'Type or paste text',
-  longText: 'Too long to edit here. All of it will be sent.',
+  longText: 'Too long to edit here',
   removeText: 'Remove text',
   title: 'Title',
   titlePlaceholder: 'Title (optional)',

@@ -24,12 +24,15 @@ test('a title keeps its closing parenthesis', () => {
   expectContent(`Sleep (2024) (${LINK})`, { title: 'Sleep (2024)', linkField: LINK });
 });
 
-test.each(['“Naps restore attention”', '"Naps help."', 'Naps help.', '「昼寝は有効」'])(
-  'the sentence %j before a link stays text',
-  quotation => {
-    expectContent(`${quotation}\n ${LINK}`, { text: quotation, linkField: LINK });
-  },
-);
+test.each([
+  '“Naps restore attention”',
+  '"Naps help."',
+  'Naps help.',
+  '“Naps help.” Ada',
+  '「昼寝は有効」',
+])('the sentence %j before a link stays text', quotation => {
+  expectContent(`${quotation}\n ${LINK}`, { text: quotation, linkField: LINK });
+});
 
 test.each([`  ${LINK} \n`, 'example.com/sleep', `${LINK}.`, `${LINK}。`, `\ufeff<${LINK}>`])(
   '%j is the link alone',

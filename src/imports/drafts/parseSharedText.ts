@@ -14,7 +14,8 @@ const MAX_NOTE_LENGTH = 1000;
 const DECORATION_PATTERN =
   /^[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069\-–—•*|.,;:!?'"“”<>()[\]、。，；：！？（）「」【】]*$/;
 const LIST_NUMBER_PATTERN = /\n[ \t]{0,8}\d{1,3}[.)] ?$/;
-const SENTENCE_PATTERN = /[.。]$|^["“«「『].*["”»」』]$/;
+/** Ends with a full stop, is a quotation, or has a quoted sentence before an attribution. */
+const SENTENCE_PATTERN = /[.。]$|^["“«「『].*["”»」』]$|[.。]["”»」』]/;
 const PASSAGE_END_PATTERN = /\n[ \t]*$|["”»」』.。] ?$/;
 const TITLE_SEPARATOR_PATTERN = /[\s\-–—|:：(（<]/;
 

@@ -28,7 +28,7 @@ const TitleRow = styled(Row)`
   flex-wrap: wrap;
   justify-content: space-between;
   column-gap: 12px;
-  padding-top: 6px;
+  padding-top: 4px;
 `;
 
 interface ItemListProps<Item> {

@@ -77,6 +77,8 @@ export function DraftPage({
     drafts.store,
     state => listUnsentDrafts(state.drafts).filter(({ id }) => id !== draft.id).length,
   );
+  // Fixed at mount, so that the fields do not move while a link is typed.
+  const [didOpenWithLink] = useState(draft.linkField !== '');
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   const destinationRow = (
@@ -112,10 +114,15 @@ export function DraftPage({
             <Icon name="chevron-forward" size={14} color="textSubtle" />
           </UnsentButton>
         )}
+        <LinkList links={draft.links} onChange={links => form.editDraft({ links })} />
+        <AttachmentList
+          attachments={draft.attachments}
+          onRemove={ids => ids.forEach(id => drafts.removeAttachment(draft.id, id))}
+        />
         <DraftTextField
           draft={draft}
           canUseTitle={canUseTitle(form.sources)}
-          isCompact={draft.links.length + draft.attachments.length > 0}
+          isCompact={didOpenWithLink || draft.links.length + draft.attachments.length > 0}
           onEdit={form.editDraft}
         />
         <TextField
@@ -137,11 +144,6 @@ export function DraftPage({
           }}
           onBlur={() => form.setIsEditingLink(false)}
           onSubmitEditing={form.destination === null ? onChooseNotebook : form.sendDraft}
-        />
-        <LinkList links={draft.links} onChange={links => form.editDraft({ links })} />
-        <AttachmentList
-          attachments={draft.attachments}
-          onRemove={ids => ids.forEach(id => drafts.removeAttachment(draft.id, id))}
         />
         <ActionRow>
           <Chips>

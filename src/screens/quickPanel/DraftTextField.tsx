@@ -19,13 +19,19 @@ const PREVIEW_LENGTH = 1000;
 interface DraftTextFieldProps {
   draft: Draft;
   canUseTitle: boolean;
-  /** Leaves more room for the links or files below. */
+  /** An empty text box takes less room when the draft is about links or files. */
   isCompact: boolean;
   onEdit: (edit: DraftEdit) => void;
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 98, maxHeight: 180, paddingTop: 12, textAlignVertical: 'top' },
+  text: {
+    minHeight: 108,
+    maxHeight: 196,
+    paddingTop: 12,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
   compactText: { minHeight: 46 },
   title: { minWidth: 130, minHeight: layout.minTargetSize, fontSize: typography.callout.fontSize },
 });
@@ -81,6 +87,9 @@ export function DraftTextField({
           <FooterText isTabular>
             {t('common.characterCount', { count: draft.text.length })}
           </FooterText>
+        )}
+        {draft.text === '' && draft.title !== '' && (
+          <FooterText aria-hidden>{t('quickPanel.title')}</FooterText>
         )}
       </FooterRow>
     </>
