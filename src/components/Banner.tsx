@@ -31,6 +31,7 @@ interface BannerProps {
 const Container = styled.View<{ $fillColor: ColorName }>`
   flex-direction: row;
   flex-wrap: wrap;
+  align-content: center;
   align-items: center;
   justify-content: flex-end;
   gap: 8px 12px;

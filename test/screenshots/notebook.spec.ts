@@ -21,6 +21,9 @@ test('loaded', async ({ page, app, captureScreen }) => {
   await page.getByRole('button', { name: 'More' }).first().click();
   await page.getByRole('menuitem', { name: /collections/ }).click();
   await page.getByRole('button', { name: /^Add \d+ collections/ }).click();
+  await expect(page.getByText(/^Added/)).toBeVisible();
+  // A restart removes the toast.
+  await app.restart();
   await openNotebook(page);
   await expect(page.getByText('Why cities stay hot at night')).toBeVisible();
   await captureScreen('notebook');

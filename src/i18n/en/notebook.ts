@@ -1,6 +1,4 @@
 export const notebook = {
-  sourcesUsed_one: '{{used, number}} of {{count, number}} source',
-  sourcesUsed_other: '{{used, number}} of {{count, number}} sources',
   opened: 'Opened {{time}}',
   openedJustNow: 'Opened just now',
   openedYesterday: 'Opened yesterday',
@@ -20,8 +18,8 @@ export const notebook = {
     signedOut: { title: 'Sign in to see sources', message: 'Your folders and queue still work.' },
     failed: { title: 'Couldn’t load sources', message: 'Check your connection and try again.' },
     regionBlocked: {
-      title: 'Gemini Notebook isn’t available on this network',
-      message: 'Turn off any VPN or try another connection.',
+      title: 'Gemini Notebook isn’t available here',
+      message: 'It blocks this region or network. Turn off any VPN or change network.',
     },
     protocolChanged: {
       title: 'Sheaf needs an update',
@@ -32,21 +30,14 @@ export const notebook = {
       message: 'It was deleted, or it is no longer shared with you.',
     },
   },
-  refreshFailed: 'Couldn’t refresh',
   backToLibrary: 'Back to Library',
   menu: {
-    pin: 'Pin',
-    unpin: 'Unpin',
-    archive: 'Archive',
-    restore: 'Restore',
     setDefault: 'Use as default notebook',
     clearDefault: 'Stop using as default',
-    refresh: 'Refresh',
   },
   toast: {
     pinned: 'Pinned',
     unpinned: 'Unpinned',
-    restored: 'Restored',
     defaultSet: 'New sources go here by default',
     defaultCleared: 'New sources go to the last used notebook',
   },

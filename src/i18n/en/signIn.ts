@@ -35,8 +35,8 @@ export const signIn = {
       message: 'Try again. If Google asks for a passkey, choose “Try another way”.',
     },
     regionBlocked: {
-      title: 'Gemini Notebook isn’t available on this network',
-      message: 'Turn off any VPN or try another connection.',
+      title: 'Gemini Notebook isn’t available here',
+      message: 'It blocks this region or network. Turn off any VPN or change network.',
     },
     protocolChanged: {
       title: 'Sheaf needs an update',

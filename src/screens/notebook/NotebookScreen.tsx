@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { HeaderButton, HeaderCapsule } from '../../components/HeaderButton';
 import { Column, Separator } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader, useIsScrolled } from '../../components/ScreenHeader';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBottomOffset } from '../../components/useBottomOffset';
 import { useWorkspace } from '../../context/RuntimeContext';
@@ -22,6 +22,9 @@ import { SourceRow } from './SourceRow';
 import { SourcesPlaceholder } from './SourcesPlaceholder';
 import { useNotebookMenu } from './useNotebookMenu';
 import { useNotebookSources } from './useNotebookSources';
+
+/** The header shows the title once the list has scrolled this far. */
+const TITLE_BOTTOM_OFFSET = 56;
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
@@ -61,7 +64,7 @@ function NotebookDetail({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const bottomOffset = useBottomOffset();
-  const [isScrolled, handleScroll] = useIsScrolled();
+  const [isScrolled, setIsScrolled] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { sources, problem, refresh } = useNotebookSources(notebook.remoteId);
   const openMenu = useNotebookMenu(notebook, refreshVisibly);
@@ -87,7 +90,7 @@ function NotebookDetail({
         {sources !== null && problem !== null && problem !== 'offline' && (
           <Banner
             tone="error"
-            title={t('notebook.refreshFailed')}
+            title={t('library.banners.refreshFailed')}
             action={{ label: t('common.retry'), onPress: refreshVisibly }}
           />
         )}
@@ -129,7 +132,7 @@ function NotebookDetail({
             onRefresh={refreshVisibly}
           />
         }
-        onScroll={handleScroll}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_BOTTOM_OFFSET)}
       />
     </Screen>
   );

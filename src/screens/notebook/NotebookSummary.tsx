@@ -91,7 +91,7 @@ export function NotebookSummary({ notebook }: { notebook: Notebook }): ReactElem
             color={isNearlyFull ? 'warning' : 'textSupporting'}
           >
             {sourceLimit
-              ? t('notebook.sourcesUsed', { used: sourceCount, count: sourceLimit })
+              ? t('picker.usageInFull', { used: sourceCount, limit: sourceLimit })
               : t('common.sourceCount', { count: sourceCount })}
           </AppText>
           <AppText variant="footnote" color="textSubtle">

@@ -18,7 +18,7 @@ export function useNotebookMenu(
   const items: ItemRef[] = [{ kind: 'notebook', id: remoteId }];
 
   const pinItem: MenuItem = {
-    label: t(pinned ? 'notebook.menu.unpin' : 'notebook.menu.pin'),
+    label: t(pinned ? 'library.actions.unpin' : 'library.actions.pin'),
     icon: 'pin-outline',
     isDisabled: archived,
     onPress() {
@@ -28,7 +28,7 @@ export function useNotebookMenu(
   };
 
   const archiveItem: MenuItem = {
-    label: t(archived ? 'notebook.menu.restore' : 'notebook.menu.archive'),
+    label: t(archived ? 'library.actions.restore' : 'library.actions.archive'),
     icon: archived ? 'arrow-undo-outline' : 'archive-outline',
     onPress() {
       if (archived) {
@@ -36,7 +36,9 @@ export function useNotebookMenu(
       } else {
         library.archiveItems(items);
       }
-      showToast({ message: t(archived ? 'notebook.toast.restored' : 'notebook.archived') });
+      showToast({
+        message: t(archived ? 'library.toasts.restoredSeveral' : 'library.toasts.archived'),
+      });
     },
   };
 
@@ -57,7 +59,7 @@ export function useNotebookMenu(
 
   return anchor =>
     openMenu(anchor, [
-      { label: t('notebook.menu.refresh'), icon: 'refresh-outline', onPress: onRefresh },
+      { label: t('library.actions.refresh'), icon: 'refresh-outline', onPress: onRefresh },
       pinItem,
       createDefaultItem(),
       archiveItem,

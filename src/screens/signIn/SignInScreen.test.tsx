@@ -86,7 +86,7 @@ describe('an attempt without a session', () => {
     [
       'loadStart',
       'https://notebooklm.google/?location=unsupported',
-      /isn’t available on this network/,
+      'Gemini Notebook isn’t available here',
     ],
   ])('%s with %s shows the cause and clears the cookies', async (eventName, value, text) => {
     const { services } = await renderFirstRun();
@@ -98,7 +98,7 @@ describe('an attempt without a session', () => {
 
   test.each([
     ['signInRedirect', 'Google didn’t allow this sign-in'],
-    ['regionBlock', /isn’t available on this network/],
+    ['regionBlock', 'Gemini Notebook isn’t available here'],
     ['protocolChange', 'Sheaf needs an update'],
     ['http500', 'Couldn’t reach Gemini Notebook'],
   ] as const)('%s during verification shows the cause', async (fault, text) => {
