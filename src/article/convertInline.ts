@@ -44,6 +44,8 @@ export function createInlineConverter(baseUrl: string, checkDeadline: () => void
       'strong,b': createEmphasisTranslator('**'),
       'em,i': createEmphasisTranslator('*'),
       'del,s,strike': createEmphasisTranslator('~~'),
+      // Without the caret, an exponent would join the number before it.
+      sup: { postprocess: ({ content }) => content.replace(/^[-−]?\d+$/, '^$&') },
       a: ({ node, visitor }) => {
         checkDeadline();
         const href = readAttribute(node, 'data-href');

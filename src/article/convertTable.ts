@@ -26,6 +26,8 @@ function getSpan(cell: PageNode, attributeName: string): number {
 
 /** Markdown has no merged cells, so the other positions of a merged cell are left empty. */
 export function convertTable(table: PageNode, convertToLine: (node: PageNode) => string): string {
+  // A row is one line, so it cannot hold a code block.
+  table.querySelectorAll('pre').forEach(pre => (pre.tagName = 'CODE'));
   // Per column, the index of the first row that no earlier cell covers.
   const freeRowIndexes: number[] = [];
   const rows = table.querySelectorAll('tr').map((row, rowIndex) => {
@@ -35,7 +37,7 @@ export function convertTable(table: PageNode, convertToLine: (node: PageNode) =>
         texts.push('');
       }
       const endColumn = Math.min(texts.length + getSpan(cell, 'colspan'), MAX_COLUMN_COUNT);
-      let text = convertToLine(cell).replace(/\\?\|/g, '\\|');
+      let text = convertToLine(cell).replaceAll('|', '\\|');
       do {
         freeRowIndexes[texts.length] = rowIndex + getSpan(cell, 'rowspan');
         texts.push(text);

@@ -1,7 +1,7 @@
 import { createInlineConverter, type ConvertInline } from './convertInline';
 import { convertTable, isDataTable } from './convertTable';
 import type { ExtractionMonitor } from './extractionMonitor';
-import { createCodeDelimiter } from './markdownSyntax';
+import { createCodeDelimiter, formatHeading } from './markdownSyntax';
 import type { PageNode } from './pageNode';
 
 const BLOCK_TAGS =
@@ -20,12 +20,22 @@ export async function convertToMarkdown(
   monitor: ExtractionMonitor,
 ): Promise<string> {
   const convertInline = createInlineConverter(baseUrl, monitor.checkDeadline);
+  removeNestedEmphasis(content);
   const blocks = [];
   for (const block of collectBlocks(content)) {
     blocks.push(convertBlock(block, convertInline));
     await monitor.yieldThread();
   }
   return blocks.filter(Boolean).join('\n\n');
+}
+
+/** A second pair of delimiters would end the emphasis or change its kind. */
+function removeNestedEmphasis(content: PageNode): void {
+  for (const tagNames of ['b,strong', 'i,em']) {
+    for (const element of content.querySelectorAll(tagNames)) {
+      element.querySelectorAll(tagNames).forEach(nestedElement => (nestedElement.tagName = 'SPAN'));
+    }
+  }
 }
 
 /** An element with a Markdown form of its own, or a run of inline nodes. */
@@ -78,8 +88,10 @@ function convertBlock(block: Block, convertInline: ConvertInline): string {
       return convertList(block, convertInline);
     case 'TABLE':
       return convertTable(block, convertToLine);
-    default:
-      return prefixLines(convertToLine(block), `${'#'.repeat(Number(block.tagName[1]))} `, '');
+    default: {
+      const line = convertToLine(block);
+      return line && formatHeading(Number(block.tagName[1]), line);
+    }
   }
 }
 

@@ -1,4 +1,4 @@
-import { escapeInlineText } from './markdownSyntax';
+import { escapeInlineText, formatHeading } from './markdownSyntax';
 
 export interface Citation {
   title: string;
@@ -10,8 +10,7 @@ export interface Citation {
 /** Returns the Markdown header of a source. Each value of `citation` must be a single line. */
 export function formatCitation({ title, author, publishedDate, url }: Citation): string {
   const lines = [
-    // Markdown drops unescaped number signs at the end of a heading.
-    `# ${escapeInlineText(title).replace(/#$/, '\\#')}`,
+    formatHeading(1, escapeInlineText(title)),
     '',
     ...(author ? [`- Author: ${escapeInlineText(author)}`] : []),
     ...(publishedDate ? [`- Published: ${escapeInlineText(publishedDate)}`] : []),

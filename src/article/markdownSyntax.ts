@@ -6,11 +6,16 @@ export function escapeInlineText(text: string): string {
   return text.replace(INLINE_SYNTAX_PATTERN, '\\$&');
 }
 
-/** Keeps a line from starting a heading, a quotation, a list or a table. */
+/** Keeps a line from starting a heading, a quotation or a list. */
 export function escapeLineStarts(markdown: string): string {
   return markdown
     .replace(/\n +/g, '\n')
-    .replace(/^(?:([>#=|])|([-+](?=[ -]|$))|(\d+)([.)])(?= |$))/gm, '$3\\$1$2$4');
+    .replace(/^(?:([>#=])|([-+](?=[ -]|$))|(\d+)([.)])(?= |$))/gm, '$3\\$1$2$4');
+}
+
+/** `line` is Markdown. Unescaped number signs at its end would be read as a closing sequence. */
+export function formatHeading(level: number, line: string): string {
+  return `${'#'.repeat(level)} ${line.replace(/(^| )(#+)$/, '$1\\$2')}`;
 }
 
 /** `url` must be serialized by the URL parser, which percent-encodes spaces and angle brackets. */

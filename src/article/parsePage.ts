@@ -9,6 +9,12 @@ import { compactHtml } from './compactHtml';
 const PARSE_CHUNK_LENGTH = 32_768;
 const ROOT_TAGS = new Set(['html', 'head', 'body']);
 const METADATA_TAGS = new Set(['title', 'meta', 'base', 'script']);
+/** htmlparser2 infers an omitted end tag only for the innermost open element. */
+const IMPLIED_END_TAGS = new Map([
+  ['li', ['P', 'LI']],
+  ['td', ['P', 'TD', 'TH']],
+  ['tr', ['P', 'TD', 'TH', 'TR']],
+]);
 const KEPT_ATTRIBUTES = new Set([
   ...['class', 'id', 'role', 'rel', 'itemprop', 'itemtype', 'name', 'property', 'content', 'type'],
   ...['alt', 'colspan', 'rowspan', 'start', 'datetime', 'data-lang', 'data-href', 'data-src'],
@@ -123,7 +129,10 @@ function appendElement(
   name: string,
   attributes: Record<string, string>,
 ): PageNode {
-  const element = page.createElement(name);
+  // Readability parses our own serialization again when it retries.
+  const { href = attributes['data-href'], src } = attributes;
+  // An anchor without a target is not a link, and is often left unclosed.
+  const element = page.createElement(name === 'a' && href === undefined ? 'span' : name);
   for (const attributeName in attributes) {
     if (KEPT_ATTRIBUTES.has(attributeName)) {
       element.setAttribute(attributeName, attributes[attributeName] ?? '');
@@ -131,7 +140,6 @@ function appendElement(
   }
   // Readability resolves `href` and `src` with the global `URL`, which React Native implements
   // incorrectly. It gets only fragment links, which it scores differently and leaves unchanged.
-  const { href, src } = attributes;
   if (href !== undefined) {
     element.setAttribute('data-href', href);
   }
@@ -141,6 +149,11 @@ function appendElement(
   if (src !== undefined && !element.hasAttribute('data-src')) {
     element.setAttribute('data-src', src.startsWith('data:') ? '' : src);
   }
-  (METADATA_TAGS.has(name) ? page.head : parent).appendChild(element);
+  (METADATA_TAGS.has(name) ? page.head : findContainer(parent, name)).appendChild(element);
   return element;
+}
+
+function findContainer(parent: PageNode, name: string): PageNode {
+  const isClosed = IMPLIED_END_TAGS.get(name)?.includes(parent.tagName);
+  return isClosed && parent.parentNode ? findContainer(parent.parentNode, name) : parent;
 }

@@ -1,12 +1,11 @@
 import { URL } from 'whatwg-url-minimum';
 
 /** Parsing is slow on Hermes, and most links are already in the form that it would return. */
-const NORMAL_URL_PATTERN =
-  /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+(?:\/(?:[\w-][\w.-]*)?)+(?:\?[\w%&=.-]*)?(?:#[\w-]*)?$/;
+const NORMAL_URL_PATTERN = /^https?:\/\/[a-z\d.-]+\.[a-z]+\/[\w/.?&=#-]*$/;
 
 /** Returns the absolute URL without credentials, or `null` unless it is a valid http(s) URL. */
 export function resolveWebUrl(reference: string, baseUrl?: string): string | null {
-  if (NORMAL_URL_PATTERN.test(reference)) {
+  if (NORMAL_URL_PATTERN.test(reference) && !reference.includes('/.')) {
     return reference;
   }
   const url = URL.parse(reference, baseUrl);
