@@ -16,7 +16,7 @@ import { JobActionsProvider, useJobAction } from '../shared/jobs/JobActionsProvi
 import { hasTextInput } from '../shared/jobs/jobPresentation';
 import { ActionFooter } from './ActionFooter';
 import { ChunkRow, ChunkSectionHeader } from './ChunkRow';
-import { buildDetailItems, type DetailItem } from './detailItems';
+import { buildDetailItems, isPreviewedAsMarkdown, type DetailItem } from './detailItems';
 import { JobSummary } from './JobSummary';
 import { PreviewNotice, PreviewPage } from './PreviewCards';
 import { useTextPreview } from './useTextPreview';
@@ -29,7 +29,7 @@ function JobDetail({ job, onBack }: { job: Job; onBack: () => void }): ReactElem
   const getJobAction = useJobAction();
   const [isScrolled, handleScroll] = useIsScrolled();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isMarkdown = job.extension === 'md';
+  const isMarkdown = isPreviewedAsMarkdown(job);
   const preview = useTextPreview(hasTextInput(job) ? job.inputPath : null, isMarkdown);
   const menuActions = listAllActionNames(job).map(name => getJobAction(job, name));
   const expandAction = {

@@ -14,6 +14,11 @@ type ItemContent =
 
 export type DetailItem = ItemContent & { key: string };
 
+/** Pasted text is often Markdown. Only a TXT file is shown as it is. */
+export function isPreviewedAsMarkdown({ kind, extension }: Job): boolean {
+  return kind === 'text' || extension === 'md';
+}
+
 function createItem(content: ItemContent, index = 0): DetailItem {
   return { ...content, key: `${content.kind}/${index}` };
 }
@@ -44,7 +49,7 @@ function buildPreviewItems(job: Job, preview: TextPreview, isExpanded: boolean):
   if (firstPage === undefined) {
     return buildNoticeItems(preview.status === 'loading' ? 'loading' : 'failed');
   }
-  const excerpt = getExcerpt(firstPage, job.extension === 'md');
+  const excerpt = getExcerpt(firstPage, isPreviewedAsMarkdown(job));
   const texts = isExpanded ? preview.pages : [excerpt];
   return [
     createItem({
