@@ -9,7 +9,7 @@ import {
   formatLinkTarget,
   INLINE_SYNTAX_PATTERN,
 } from './markdownSyntax';
-import type { PageNode } from './pageNode';
+import { serializeNodes, type PageNode } from './pageNode';
 import { resolveWebUrl } from './webUrl';
 
 /** Converts the inline nodes of one paragraph, heading or table cell. */
@@ -70,7 +70,7 @@ export function createInlineConverter(baseUrl: string, checkDeadline: () => void
   return nodes => {
     const markdown = nodes.every(node => node.isText)
       ? escapeInlineText(nodes.map(node => node.textContent).join(''))
-      : converter.translate(nodes.map(node => node.outerHTML).join(''));
+      : converter.translate(serializeNodes(nodes));
     return escapeLineStarts(markdown.trim());
   };
 }

@@ -61,13 +61,18 @@ function collectBlocks(parent: PageNode, blocks: Block[] = []): Block[] {
 }
 
 function isBlockLevel(node: PageNode): boolean {
-  return BLOCK_TAG_SET.has(node.tagName) || node.children.some(isBlockLevel);
+  return (
+    BLOCK_TAG_SET.has(node.tagName) ||
+    (node.firstElementChild !== null && node.querySelectorAll(BLOCK_TAGS).length > 0)
+  );
 }
 
 function convertChildren(parent: PageNode, convertInline: ConvertInline): string[] {
-  return collectBlocks(parent)
-    .map(block => convertBlock(block, convertInline))
-    .filter(Boolean);
+  const blocks = [];
+  for (const block of collectBlocks(parent)) {
+    blocks.push(convertBlock(block, convertInline));
+  }
+  return blocks.filter(Boolean);
 }
 
 function convertBlock(block: Block, convertInline: ConvertInline): string {

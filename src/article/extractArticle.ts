@@ -1,4 +1,5 @@
 import { Readability } from '@mozilla/readability';
+import { ArticleError } from './articleError';
 import { convertToMarkdown } from './convertToMarkdown';
 import { UNLIMITED_MONITOR, type ExtractionMonitor } from './extractionMonitor';
 import { findThread } from './findThread';
@@ -71,9 +72,18 @@ function detachPosts(page: PageDocument, posts: PageNode[]): PageNode {
 
 function runReadability(page: PageDocument): ReturnType<Readability<PageNode>['parse']> {
   // `PageDocument` and `PageNode` implement only the DOM members that Readability calls.
-  return new Readability(page as unknown as ConstructorParameters<typeof Readability>[0], {
-    charThreshold: READABILITY_RETRY_LENGTH,
-    keepClasses: true,
-    serializer: node => node as unknown as PageNode,
-  }).parse();
+  const document = page as unknown as ConstructorParameters<typeof Readability>[0];
+  try {
+    return new Readability(document, {
+      charThreshold: READABILITY_RETRY_LENGTH,
+      keepClasses: true,
+      serializer: node => node as unknown as PageNode,
+    }).parse();
+  } catch (error) {
+    // On Hermes, about 60 nested inline elements overflow the stack in Readability.
+    if (error instanceof RangeError) {
+      throw new ArticleError('pageTooLarge', 'Page nests too many inline elements');
+    }
+    throw error;
+  }
 }

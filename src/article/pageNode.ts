@@ -25,6 +25,8 @@ function escapeHtml(text: string): string {
  * A complete DOM library is several times slower on Hermes. Readability's own JSDOMParser.js
  * assigns `Node`, `Element`, `Text` and `Document` to the global object under Metro, which
  * replaces React Native's.
+ *
+ * Recursion over nodes uses plain calls: Hermes allows few nested getters and array callbacks.
  */
 export class PageNode {
   readonly ownerDocument: NodeOwner;
@@ -86,26 +88,12 @@ export class PageNode {
   }
 
   get innerHTML(): string {
-    let html = '';
-    for (let child = this.firstChild; child; child = child.nextSibling) {
-      html += child.outerHTML;
-    }
-    return html;
+    return serializeNodes(this.childNodes);
   }
 
   set innerHTML(html: string) {
     this.childNodes.forEach(child => child.remove());
     this.ownerDocument.parseInto(this, html);
-  }
-
-  get outerHTML(): string {
-    if (this.isText) {
-      return escapeHtml(this.readText());
-    }
-    const name = this.tagName.toLowerCase();
-    const attributes = this.attributes.map(item => ` ${item.name}="${escapeHtml(item.value)}"`);
-    const startTag = `<${name}${attributes.join('')}>`;
-    return VOID_TAGS.has(this.tagName) ? startTag : `${startTag}${this.innerHTML}</${name}>`;
   }
 
   get attributes(): Attribute[] {
@@ -215,6 +203,23 @@ export class PageNode {
       this.parentNode?.clearCachedText();
     }
   }
+}
+
+export function serializeNodes(nodes: PageNode[]): string {
+  let html = '';
+  for (const node of nodes) {
+    if (node.isText) {
+      html += escapeHtml(node.textContent);
+      continue;
+    }
+    const name = node.tagName.toLowerCase();
+    const attributes = node.attributes.map(item => ` ${item.name}="${escapeHtml(item.value)}"`);
+    html += `<${name}${attributes.join('')}>`;
+    if (!VOID_TAGS.has(node.tagName)) {
+      html += `${serializeNodes(node.childNodes)}</${name}>`;
+    }
+  }
+  return html;
 }
 
 /** Returns the first element among `start` and its following siblings. */

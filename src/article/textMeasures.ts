@@ -28,7 +28,9 @@ function getSentenceLength(node: PageNode): number {
   if (node.isText) {
     return node.textContent.length >= MIN_SENTENCE_LENGTH ? node.textContent.length : 0;
   }
-  return /^(?:A|H\d)$/.test(node.tagName)
-    ? 0
-    : node.childNodes.reduce((length, child) => length + getSentenceLength(child), 0);
+  let length = 0;
+  for (const child of /^(?:A|H\d)$/.test(node.tagName) ? [] : node.childNodes) {
+    length += getSentenceLength(child);
+  }
+  return length;
 }
