@@ -27,6 +27,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupLibraryMocks.js'],
       // Metro loads `src`. The compiled builds lose their worklets or throw on a re-render.
       moduleNameMapper: {
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
         '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
         '^react-native-gesture-handler/ReanimatedSwipeable$':
           'react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -52,6 +52,34 @@ body {
   outline: none;
 }
 
+/* San Francisco tightens its tracking at text sizes, and Inter needs to be told. */
+#app :is(div, h1, input, textarea) {
+  letter-spacing: -0.011em;
+}
+
+/* react-native-web draws an old Android switch: a track, a thumb and a hidden input. */
+#app div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 29px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 15px !important;
+  }
+
+  > div:nth-child(2) {
+    left: 2px;
+    width: 25px !important;
+    height: 25px !important;
+    margin: 0 !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    left: 21px;
+  }
+}
+
 #dev-panel,
 #system-bars {
   display: none;

@@ -14,6 +14,15 @@ const Anchor = styled.View`
   pointer-events: box-none;
 `;
 
+/** Hides the list from the middle of the capsule down, so that no text shows below it. */
+const Mask = styled.View`
+  position: absolute;
+  top: 50%;
+  right: 0px;
+  left: 0px;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
 const Content = styled.View`
   flex-direction: row;
   align-items: center;
@@ -43,8 +52,10 @@ interface BottomBarProps {
 /** The floating capsule of the tab bar, the selection actions and the drag hint. */
 export function BottomBar({ role, accessory, children }: BottomBarProps): ReactElement {
   const { left, right } = useSafeAreaInsets();
+  const bottomOffset = useBottomOffset();
   return (
-    <Anchor style={{ left, right, bottom: useBottomOffset() }}>
+    <Anchor style={{ left, right, bottom: bottomOffset }}>
+      <Mask style={{ bottom: -bottomOffset }} />
       <Content>
         <Capsule role={role} elevation="medium" radius={radii.pill}>
           {children}

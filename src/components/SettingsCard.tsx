@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { layout, radii } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -107,10 +107,6 @@ export function SettingsRow({ onPress, ...contentProps }: SettingsRowProps): Rea
   );
 }
 
-const SwitchFrame = styled.View`
-  pointer-events: none;
-`;
-
 interface SwitchRowProps {
   icon: IconName;
   label: string;
@@ -118,26 +114,20 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control, so that its touch target is large enough. */
 export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      feedback="fill"
-      onPress={() => onChange(!isOn)}
-    >
+    // The row enlarges the touch target. Screen readers use the switch itself.
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
       <RowContent icon={icon} label={label}>
-        <SwitchFrame aria-hidden>
-          <Switch
-            value={isOn}
-            thumbColor={colors.switchThumb}
-            trackColor={{ false: colors.borderStrong, true: colors.accent }}
-          />
-        </SwitchFrame>
+        <Switch
+          aria-label={label}
+          value={isOn}
+          thumbColor={colors.switchThumb}
+          trackColor={{ false: colors.borderStrong, true: colors.accent }}
+          onValueChange={onChange}
+        />
       </RowContent>
-    </Touchable>
+    </Pressable>
   );
 }

@@ -35,8 +35,8 @@ export const paywall = {
   startTrial: 'Start free trial',
   subscribe: 'Subscribe',
   trialTerms: {
-    monthly: 'Free for {{dayCount}} days, then {{price}} a month. Renews until you cancel.',
-    yearly: 'Free for {{dayCount}} days, then {{price}} a year. Renews until you cancel.',
+    monthly: 'Free for {{dayCount}} days, then {{price}} a month.\nRenews until you cancel.',
+    yearly: 'Free for {{dayCount}} days, then {{price}} a year.\nRenews until you cancel.',
   },
   paidTerms: {
     monthly: '{{price}} a month. Renews until you cancel.',
