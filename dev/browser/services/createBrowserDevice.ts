@@ -32,6 +32,7 @@ export async function createBrowserDevice() {
   const fileSystem = await BrowserFileSystem.loadFiles();
   const networkMonitor = new FakeNetworkMonitor();
   const transport = new ProxyTransport();
+  // A tap on a notification delivers a deep link.
   const notificationTaps = new FakeDeepLinks();
 
   const services = {
