@@ -24,7 +24,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures & PreviewOptions>({
   previewQuery: ['', { option: true }],
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+  // Playwright reads the dependencies from the pattern, so it is required even when empty.
   backend: async ({}, provide) => {
     const backend = new DemoBackend();
     await provide(backend);
