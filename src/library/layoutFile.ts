@@ -45,7 +45,7 @@ export class LayoutFileError extends Error {
 }
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.number() });
+const headerSchema = z.looseObject({ format: z.literal(FORMAT_NAME), version: z.number() });
 const contentSchema = z.object({
   folders: z.array(
     z.object({
@@ -138,6 +138,10 @@ function parseJson(text: string): unknown {
   }
 }
 
+function exceedsLength(value: unknown, maxLength: number): boolean {
+  return Array.isArray(value) && value.length > maxLength;
+}
+
 /** Throws `LayoutFileError`. */
 export function parseLayoutFile(text: string): LayoutFile {
   const json = parseJson(text);
@@ -148,16 +152,17 @@ export function parseLayoutFile(text: string): LayoutFile {
   if (header.data.version > FORMAT_VERSION) {
     throw new LayoutFileError('newerVersion');
   }
+  // Counted first, so that a huge list is refused without validating each entry.
+  const { folders, notebooks } = header.data;
+  if (exceedsLength(folders, MAX_FOLDER_COUNT) || exceedsLength(notebooks, MAX_NOTEBOOK_COUNT)) {
+    throw new LayoutFileError('tooLarge');
+  }
   const content = contentSchema.safeParse(json);
   if (!content.success) {
     throw new LayoutFileError('invalidField', content.error.issues[0]?.path.join('.'));
   }
-  const file = content.data;
-  if (file.folders.length > MAX_FOLDER_COUNT || file.notebooks.length > MAX_NOTEBOOK_COUNT) {
-    throw new LayoutFileError('tooLarge');
-  }
-  validateReferences(file);
-  return file;
+  validateReferences(content.data);
+  return content.data;
 }
 
 function getRequiredFeature(folderLayout: Layout, limits: PlanLimits): ProFeature | null {

@@ -127,14 +127,22 @@ function Menu({ anchor, items, onClose }: MenuProps): ReactElement {
 }
 
 /** Opens a menu beside the `anchor` view. Destructive items go last. */
-export type OpenMenu = (anchor: View | null, items: MenuItem[]) => void;
+export type OpenMenu = (anchor: View | null, items: MenuItem[], onClose?: () => void) => void;
 
 const OpenMenuContext = createContext<OpenMenu>(() => undefined);
 
 export function ContextMenuProvider({ children }: { children: ReactNode }): ReactElement {
-  const [menu, setMenu] = useState<Omit<MenuProps, 'onClose'> | null>(null);
-  const openMenu = useCallback<OpenMenu>((anchor, items) => setMenu({ anchor, items }), []);
-  const closeMenu = (): void => setMenu(null);
+  const [menu, setMenu] = useState<(Omit<MenuProps, 'onClose'> & { onClose?: () => void }) | null>(
+    null,
+  );
+  const openMenu = useCallback<OpenMenu>(
+    (anchor, items, onClose) => setMenu({ anchor, items, onClose }),
+    [],
+  );
+  function closeMenu(): void {
+    setMenu(null);
+    menu?.onClose?.();
+  }
   return (
     <OpenMenuContext value={openMenu}>
       {children}

@@ -76,7 +76,7 @@ export const library = {
     refreshFailed: 'Couldn’t refresh',
     refreshFailedMessage: 'Showing the list from {{time}}.',
     signedOut: 'You’re signed out',
-    signedOutMessage: 'Sign in to refresh and send sources.',
+    signedOutMessage: 'Sign in to refresh this list.',
     signIn: 'Sign in',
   },
   states: {

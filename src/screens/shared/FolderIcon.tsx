@@ -15,8 +15,9 @@ const TINT_COLORS: Record<FolderTint, ColorName> = {
 interface FolderIconProps {
   tint: FolderTint;
   isOpen?: boolean;
+  size?: number;
 }
 
-export function FolderIcon({ tint, isOpen = false }: FolderIconProps): ReactElement {
-  return <Icon name={isOpen ? 'folder-open' : 'folder'} size={23} color={TINT_COLORS[tint]} />;
+export function FolderIcon({ tint, isOpen = false, size = 23 }: FolderIconProps): ReactElement {
+  return <Icon name={isOpen ? 'folder-open' : 'folder'} size={size} color={TINT_COLORS[tint]} />;
 }

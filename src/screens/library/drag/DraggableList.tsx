@@ -4,7 +4,7 @@ import {
   useState,
   type ComponentType,
   type ReactElement,
-  type Ref,
+  type RefObject,
 } from 'react';
 import { StyleSheet, type FlatListProps } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
@@ -13,14 +13,14 @@ import styled, { useTheme } from 'styled-components/native';
 import { Fill } from '../../../components/layout';
 import type { DragOverlap, DragPosition } from '../../../library/dropTarget';
 import { layout, motion, radii } from '../../../theme/tokens';
-import { LiftedRow, type DragValues } from './LiftedRow';
+import type { DragValues } from './dragValues';
+import { LiftedRow } from './LiftedRow';
 
 /** Until a row is lifted, the list's pan gesture must leave touches to scrolling and swiping. */
 const IDLE_ACTIVATION_DISTANCE = 10_000;
 const DRAG_ACTIVATION_DISTANCE = 2;
-/** Reaches above the floating bar that covers the bottom of the list. */
-const AUTO_SCROLL_THRESHOLD = 100;
-const AUTO_SCROLL_SPEED = 200;
+/** No row is ever this near an edge, which leaves scrolling to `useAutoScroll`. */
+const AUTO_SCROLL_THRESHOLD = -1;
 /** In screen heights. */
 const WINDOW_SIZE = 5;
 const INITIAL_ROW_COUNT = 16;
@@ -53,7 +53,7 @@ interface DraggableListProps<Row>
       | 'contentContainerStyle'
       | 'onScrollToIndexFailed'
     > {
-  listRef: Ref<FlatList<Row>>;
+  listRef: RefObject<FlatList<Row> | null>;
   rows: Row[];
   RowComponent: ComponentType<RowDrag & { row: Row }>;
   renderLiftedRow: (row: Row) => ReactElement | null;
@@ -123,6 +123,11 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
     [RowComponent, handleLift],
   );
 
+  const scrollToOffset = useCallback(
+    (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
+    [listRef],
+  );
+
   function handleDragBegin(fromIndex: number): void {
     setDrag({ rows, fromIndex });
     onDragStart(rows, fromIndex);
@@ -170,7 +175,6 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
         style={styles.fill}
         activationDistance={drag ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
         animationConfig={motion.layoutSpring}
-        autoscrollSpeed={AUTO_SCROLL_SPEED}
         autoscrollThreshold={AUTO_SCROLL_THRESHOLD}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
@@ -194,7 +198,7 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
         onDragEnd={handleDragEnd}
       />
       {values && draggedRow && (
-        <LiftedRow values={values} onMove={handleMove}>
+        <LiftedRow values={values} onMove={handleMove} scrollToOffset={scrollToOffset}>
           {renderLiftedRow(draggedRow)}
         </LiftedRow>
       )}

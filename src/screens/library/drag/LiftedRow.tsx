@@ -1,19 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { DragOverlap } from '../../../library/dropTarget';
+import { hasFingerMoved, type DragValues } from './dragValues';
+import { useAutoScroll } from './useAutoScroll';
 
-/** A finger that moves less than this is holding still. */
-const MOVE_THRESHOLD = 8;
 /** A neighbour counts as covered when the dragged row is this far out of its gap. */
 const OVERLAP_THRESHOLD = 10;
 const LIFT_SCALE = 1.02;
-
-export type DragValues = Parameters<
-  NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>
->[0];
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
@@ -22,19 +17,26 @@ const styles = StyleSheet.create({
 interface LiftedRowProps {
   values: DragValues;
   onMove: (toIndex: number, overlap: DragOverlap) => void;
+  scrollToOffset: (offset: number) => void;
   children: ReactNode;
 }
 
 /** Follows the finger above the list, so it stays visible after its own cell is unmounted. */
-export function LiftedRow({ values, onMove, children }: LiftedRowProps): ReactElement {
+export function LiftedRow({
+  values,
+  onMove,
+  scrollToOffset,
+  children,
+}: LiftedRowProps): ReactElement {
   const { hoverAnim, hoverOffset, placeholderOffset, scrollOffset, spacerIndexAnim } = values;
+  useAutoScroll(values, scrollToOffset);
 
   useAnimatedReaction(
     () => {
       const distance = hoverOffset.value - placeholderOffset.value;
       const direction: DragOverlap = distance < 0 ? 'above' : 'below';
       return {
-        hasMoved: Math.abs(hoverAnim.value) > MOVE_THRESHOLD,
+        hasMoved: hasFingerMoved(hoverAnim.value),
         toIndex: spacerIndexAnim.value,
         overlap: Math.abs(distance) > OVERLAP_THRESHOLD ? direction : ('none' as const),
       };

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import styled from 'styled-components/native';
@@ -43,6 +43,7 @@ export function BrowseRow({ row, context, isDragged, startDrag }: BrowseRowProps
   const { haptics } = useServices();
   const openMenu = useContextMenu();
   const buttonRef = useRef<View>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const text = useItemText(row);
   const actions = useItemActions(row, context);
   const isDimmed = useViewState(state => state.drag?.descendantKeys.has(row.key) ?? false);
@@ -50,9 +51,13 @@ export function BrowseRow({ row, context, isDragged, startDrag }: BrowseRowProps
     state => row.kind === 'folder' && state.drag?.targetFolderId === row.folder.id,
   );
 
+  function showMenu(): void {
+    setIsMenuOpen(true);
+    openMenu(buttonRef.current, actions.menuItems, () => setIsMenuOpen(false));
+  }
+
   function handleLongPress(): void {
     haptics.playEffect('impactMedium');
-    const showMenu = (): void => openMenu(buttonRef.current, actions.menuItems);
     if (context === 'tree') {
       startDrag(showMenu);
     } else {
@@ -77,7 +82,7 @@ export function BrowseRow({ row, context, isDragged, startDrag }: BrowseRowProps
           onLongPress={handleLongPress}
           onPress={actions.openItem}
           $depth={row.depth}
-          $isHighlighted={isDropTarget}
+          $isHighlighted={isDropTarget || isMenuOpen}
         >
           {isDropTarget && <TargetBorder />}
           <ItemContent row={row} text={text} />
