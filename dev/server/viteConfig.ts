@@ -15,7 +15,8 @@ export const VITE_CONFIG: InlineConfig = {
   cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
   logLevel: 'warn',
   plugins: [workletsPlugin],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  // React Native defines these globals, and libraries read them.
+  define: { __DEV__: 'true', global: 'globalThis', 'process.env': '{}' },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
