@@ -53,7 +53,7 @@ export const SourceRow = memo(function SourceRowView({
     <Container accessible $gap={12}>
       <Tile icon={TYPE_ICONS[type]} />
       <Fill>
-        <AppText numberOfLines={2}>{title || t('notebook.untitledSource')}</AppText>
+        <AppText numberOfLines={4}>{title || t('notebook.untitledSource')}</AppText>
         <AppText variant="footnote" color="textSubtle">
           {status !== 'ready' && (
             <>

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
@@ -22,6 +22,9 @@ const FEATURES = [
   { key: 'send', icon: 'share-outline' },
   { key: 'privacy', icon: 'lock-closed-outline' },
 ] as const;
+
+/** Below this height, relative to the text size, a banner replaces the feature list. */
+const MIN_HEIGHT_FOR_BANNER_AND_FEATURES = 780;
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 24 } });
 
@@ -48,9 +51,35 @@ const Disclaimer = styled(AppText)`
   padding: 4px 0px;
 `;
 
+function FeatureList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column $gap={16}>
+      {FEATURES.map(({ key, icon }) => (
+        <Row key={key} $gap={16}>
+          <IconCircle radius={radii.pill}>
+            <Icon name={icon} size={22} color="textPrimary" />
+          </IconCircle>
+          <Fill>
+            <Column $gap={2}>
+              <AppText weight="600">{t(`signIn.welcome.${key}.title`)}</AppText>
+              <AppText variant="footnote" color="textSubtle">
+                {t(`signIn.welcome.${key}.message`)}
+              </AppText>
+            </Column>
+          </Fill>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
 export function Welcome({ banner, children }: WelcomeProps): ReactElement {
   const { t } = useTranslation();
   const bottomOffset = useBottomOffset();
+  const { height, fontScale } = useWindowDimensions();
+  const hasFeatureList =
+    banner === null || height / fontScale >= MIN_HEIGHT_FOR_BANNER_AND_FEATURES;
   const scrollViewRef = useRef<ScrollView>(null);
 
   function revealBanner(): void {
@@ -75,23 +104,7 @@ export function Welcome({ banner, children }: WelcomeProps): ReactElement {
           </AppText>
           <AppText color="textSubtle">{t('signIn.welcome.subtitle')}</AppText>
         </Column>
-        <Column $gap={16}>
-          {FEATURES.map(({ key, icon }) => (
-            <Row key={key} $gap={16}>
-              <IconCircle radius={radii.pill}>
-                <Icon name={icon} size={22} color="textPrimary" />
-              </IconCircle>
-              <Fill>
-                <Column $gap={2}>
-                  <AppText weight="600">{t(`signIn.welcome.${key}.title`)}</AppText>
-                  <AppText variant="footnote" color="textSubtle">
-                    {t(`signIn.welcome.${key}.message`)}
-                  </AppText>
-                </Column>
-              </Fill>
-            </Row>
-          ))}
-        </Column>
+        {hasFeatureList && <FeatureList />}
       </Introduction>
       <Column $gap={12}>
         {banner}

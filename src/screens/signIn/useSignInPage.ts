@@ -73,14 +73,17 @@ export function useSignInPage(onFailure: (failure: SignInFailure) => void): Sign
     host: URL.parse(currentUrl)?.host ?? '',
     loadProgress,
     webPageKey,
-    reloadPage: () => setWebPageKey(key => key + 1),
+    reloadPage() {
+      setLoadProgress(INITIAL_PROGRESS);
+      setWebPageKey(key => key + 1);
+    },
     webPageProps: {
       url: SIGN_IN_URL,
       // Any HTTPS host is allowed, because a company account signs in at its own.
       shouldLoadUrl: url => URL.parse(url)?.protocol === 'https:',
+      // Android also calls this for a history change within a page, which has no `onLoadEnd`.
       onLoadStart(url) {
         setCurrentUrl(url);
-        setLoadProgress(INITIAL_PROGRESS);
         reportPageFailure(getNavigationFailure(url));
       },
       onLoadProgress: progress => setLoadProgress(progress < 1 ? progress : null),
