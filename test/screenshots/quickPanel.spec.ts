@@ -112,3 +112,18 @@ test('notebook picker without notebooks', async ({ page, app, captureScreen }) =
   await openPanelPicker(page);
   await captureScreen('picker-empty');
 });
+
+test('notebook picker after a failed load', async ({ page, app, provider, captureScreen }) => {
+  provider.queueFault({
+    fault: 'protocolChange',
+    operations: ['listNotebooks'],
+    count: 'unlimited',
+  });
+  await app.signIn();
+  await openQuickPanel(page);
+  await openPanelPicker(page);
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('picker-failed');
+  await app.goOffline();
+  await captureScreen('picker-offline');
+});

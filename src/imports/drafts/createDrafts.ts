@@ -99,6 +99,15 @@ export function createDrafts(options: DraftsOptions): Drafts {
     await collection.waitForWrites();
   }
 
+  async function openPanelWithFiles(files: PickedFile[]): Promise<void> {
+    const batches: Array<Promise<void>> = [];
+    for (let index = 0; index < files.length; index += MAX_ATTACHMENT_COUNT) {
+      const batch = files.slice(index, index + MAX_ATTACHMENT_COUNT);
+      batches.push(attachFiles(openNewDraft(null).id, batch));
+    }
+    await Promise.all(batches);
+  }
+
   const importShares = createShareIntake({
     services,
     draftStorage,
@@ -109,18 +118,21 @@ export function createDrafts(options: DraftsOptions): Drafts {
       setOpenDraft(draft.id);
       promptUpgradeForFiles(draft.attachments);
     },
-    onShareRejected: () =>
-      store.setState(state => ({ rejectedShareCount: state.rejectedShareCount + 1 })),
+    onShareRejected: () => store.setState({ isShareErrorPending: true }),
   });
 
   return {
     ...createDraftSender({ collection, draftStorage, queue, library, getPlanLimits }),
     store,
-    attachFiles,
+    openPanelWithFiles,
+    // A share that arrives while the system picker is open replaces an empty draft.
+    attachFiles: (draftId, files) =>
+      getDraft(draftId) === undefined ? openPanelWithFiles(files) : attachFiles(draftId, files),
     openDraft: setOpenDraft,
     openEmptyDraft: () => openNewDraft(null),
     closePanel: () => setOpenDraft(null),
     dismissUpgradePrompt: () => store.setState({ isUpgradePromptPending: false }),
+    dismissShareError: () => store.setState({ isShareErrorPending: false }),
     editDraft: (draftId, edit) => updateDraft(draftId, () => edit),
     pasteText: (draftId, text) => updateDraft(draftId, draft => appendSharedText(draft, text)),
     discardDraft: collection.removeDraft,
@@ -139,7 +151,7 @@ export function createDrafts(options: DraftsOptions): Drafts {
         }
       }
       isLoaded = true;
-      const canReopen = store.getState().openDraftId === null && isSignedIn();
+      const canReopen = store.getState().openDraftId === null;
       if (canReopen && openDraftId !== null && getDraft(openDraftId) !== undefined) {
         store.setState({ openDraftId });
       }
@@ -160,14 +172,7 @@ export function createDrafts(options: DraftsOptions): Drafts {
             void importShares();
           }
         }),
-        accountStore.subscribe((account, previousAccount) => {
-          if (account.status === 'signedIn') {
-            void importShares();
-          } else if (account.status !== previousAccount.status) {
-            // The panel would cover the Sign-in screen.
-            setOpenDraft(null);
-          }
-        }),
+        accountStore.subscribe(importShares),
       ];
       void importShares();
     },
@@ -189,15 +194,6 @@ export function createDrafts(options: DraftsOptions): Drafts {
       } else {
         setOpenDraft(draft.id);
       }
-    },
-
-    async openPanelWithFiles(files) {
-      const batches: Array<Promise<void>> = [];
-      for (let index = 0; index < files.length; index += MAX_ATTACHMENT_COUNT) {
-        const batch = files.slice(index, index + MAX_ATTACHMENT_COUNT);
-        batches.push(attachFiles(openNewDraft(null).id, batch));
-      }
-      await Promise.all(batches);
     },
 
     removeAttachment(draftId, attachmentId) {

@@ -26,7 +26,7 @@ export function createDraftCollection(draftStorage: DraftStorage): DraftCollecti
     sendingDraftIds: [],
     isUpgradePromptPending: false,
     didLastWriteFail: false,
-    rejectedShareCount: 0,
+    isShareErrorPending: false,
   }));
   const runSerially = createSerialExecutor();
   const scheduledDraftIds = new Set<string>();

@@ -21,6 +21,11 @@ interface DraftSenderOptions {
   getPlanLimits: () => PlanLimits;
 }
 
+function countSkippedFiles(drafts: Draft[]): number {
+  return drafts.flatMap(draft => draft.attachments).filter(({ status }) => status !== 'ready')
+    .length;
+}
+
 export function createDraftSender(
   options: DraftSenderOptions,
 ): Pick<Drafts, 'sendDraft' | 'sendAllDrafts' | 'findDuplicates'> {
@@ -61,14 +66,14 @@ export function createDraftSender(
     async sendDraft(draftId, notebookRemoteId) {
       const draft = collection.getDraft(draftId);
       if (draft === undefined || isSending(draftId)) {
-        return false;
+        return null;
       }
       const { problem } = getDraftSources(draft);
       if (problem !== null) {
         throw new DraftError(problem);
       }
       await enqueueDrafts([draft], notebookRemoteId);
-      return true;
+      return { skippedFileCount: countSkippedFiles([draft]), keptDraftCount: 0 };
     },
 
     async sendAllDrafts(notebookRemoteId) {
@@ -80,7 +85,7 @@ export function createDraftSender(
         await enqueueDrafts(validDrafts, notebookRemoteId);
       }
       return {
-        sentDraftCount: validDrafts.length,
+        skippedFileCount: countSkippedFiles(validDrafts),
         keptDraftCount: drafts.length - validDrafts.length,
       };
     },

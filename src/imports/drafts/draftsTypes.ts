@@ -15,14 +15,15 @@ export interface DraftsState {
   isUpgradePromptPending: boolean;
   /** The latest change is in memory only. */
   didLastWriteFail: boolean;
-  /** Shares since launch that were damaged or above a limit. */
-  rejectedShareCount: number;
+  /** Set when a share is empty, damaged or above a limit, until `dismissShareError`. */
+  isShareErrorPending: boolean;
 }
 
 export type DraftEdit = Partial<DraftContent & Pick<Draft, 'notebookRemoteId'>>;
 
-export interface SendAllResult {
-  sentDraftCount: number;
+export interface SendResult {
+  /** Attachments of the sent drafts that had a failure status. */
+  skippedFileCount: number;
   /** Drafts that need a correction before they can be sent. */
   keptDraftCount: number;
 }
@@ -51,6 +52,7 @@ export interface Drafts {
   openEmptyDraft(): void;
   closePanel(): void;
   dismissUpgradePrompt(): void;
+  dismissShareError(): void;
 
   /** Updates the store at once and persists in the background. */
   editDraft(draftId: string, edit: DraftEdit): void;
@@ -62,13 +64,13 @@ export interface Drafts {
   discardDraft(draftId: string): Promise<void>;
 
   /**
-   * Persists the draft's jobs, then removes the draft and closes its panel. Resolves to `false` if
+   * Persists the draft's jobs, then removes the draft and closes its panel. Resolves to `null` if
    * another call is sending it or has sent it. Rejects with `ProRequiredError`, `DraftError` or a
    * storage error, and then the draft is unchanged.
    */
-  sendDraft(draftId: string, notebookRemoteId: string): Promise<boolean>;
+  sendDraft(draftId: string, notebookRemoteId: string): Promise<SendResult | null>;
   /** Sends every valid draft, oldest first. Rejects with `ProRequiredError` before sending any. */
-  sendAllDrafts(notebookRemoteId: string): Promise<SendAllResult>;
+  sendAllDrafts(notebookRemoteId: string): Promise<SendResult>;
   /** Returns the sources of `draft` that the notebook or its queued jobs already have. */
   findDuplicates(draft: Draft, notebookRemoteId: string): Promise<DraftDuplicate[]>;
 }

@@ -1,3 +1,4 @@
+/* eslint-disable no-script-url -- These tests check that script URLs are refused. */
 import fc from 'fast-check';
 import { findLinks, formatLink, MAX_LINK_LENGTH, parseLinkField } from './links';
 
@@ -24,7 +25,6 @@ describe('parseLinkField', () => {
   });
 
   test.each([
-    // eslint-disable-next-line no-script-url
     'javascript:alert(1)',
     'JavaScript://example.com/%0Aalert(1)',
     'file:///data/notes.txt',

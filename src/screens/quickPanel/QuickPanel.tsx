@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BottomSheet } from '../../components/overlay/BottomSheet';
 import { useToast } from '../../components/overlay/Toast';
 import { useServices, useWorkspace } from '../../context/RuntimeContext';
 import { useRequestUpgrade } from '../../context/UpgradeContext';
+import type { SendResult } from '../../imports/drafts/draftsTypes';
 import { PanelPages } from './PanelPages';
 
 /** The sheet that turns text, links and files into jobs. `drafts.openPanel` shows it. */
@@ -18,12 +19,21 @@ export function QuickPanel(): ReactElement {
   const requestUpgrade = useRequestUpgrade();
   const isOpen = useStore(drafts.store, state => state.openDraftId !== null);
   const isUpgradePromptPending = useStore(drafts.store, state => state.isUpgradePromptPending);
-  const rejectedShareCount = useStore(drafts.store, state => state.rejectedShareCount);
+  const isShareErrorPending = useStore(drafts.store, state => state.isShareErrorPending);
 
-  function confirmSend(message: string): void {
+  function getSentMessage({ keptDraftCount, skippedFileCount }: SendResult): string {
+    if (keptDraftCount > 0) {
+      return t('quickPanel.unsent.kept', { count: keptDraftCount });
+    }
+    return skippedFileCount > 0
+      ? t('quickPanel.sentWithoutFiles', { count: skippedFileCount })
+      : t('quickPanel.sent');
+  }
+
+  function confirmSend(result: SendResult): void {
     haptics.playEffect('notificationSuccess');
     showToast({
-      message,
+      message: getSentMessage(result),
       action: {
         label: t('quickPanel.view'),
         onPress() {
@@ -34,24 +44,20 @@ export function QuickPanel(): ReactElement {
     });
   }
 
-  const promptUpgrade = useEffectEvent(() => {
-    drafts.dismissUpgradePrompt();
-    void requestUpgrade('files');
-  });
+  // The sheet stays mounted below the Paywall, so the draft is waiting afterwards.
   useEffect(() => {
     if (isUpgradePromptPending) {
-      promptUpgrade();
+      drafts.dismissUpgradePrompt();
+      void requestUpgrade('files');
     }
-  }, [isUpgradePromptPending]);
+  }, [isUpgradePromptPending, drafts, requestUpgrade]);
 
-  const reportRejectedShare = useEffectEvent(() =>
-    showToast({ message: t('quickPanel.shareRejected') }),
-  );
   useEffect(() => {
-    if (rejectedShareCount > 0) {
-      reportRejectedShare();
+    if (isShareErrorPending) {
+      drafts.dismissShareError();
+      showToast({ message: t('quickPanel.shareRejected') });
     }
-  }, [rejectedShareCount]);
+  }, [isShareErrorPending, drafts, showToast, t]);
 
   return (
     <BottomSheet isOpen={isOpen} onClose={drafts.closePanel}>

@@ -51,13 +51,9 @@ export function UnsentPage({ onBack, onSent, onProRequired }: UnsentPageProps): 
 
   async function sendAllDrafts(notebookRemoteId: string): Promise<void> {
     setIsChoosingNotebook(false);
-    const { keptDraftCount } = await drafts.sendAllDrafts(notebookRemoteId);
+    const result = await drafts.sendAllDrafts(notebookRemoteId);
     drafts.closePanel();
-    onSent(
-      keptDraftCount === 0
-        ? t('quickPanel.sent')
-        : t('quickPanel.unsent.kept', { count: keptDraftCount }),
-    );
+    onSent(result);
   }
 
   if (isChoosingNotebook) {

@@ -58,9 +58,9 @@ export function useDraftForm(draft: Draft, { onSent, onProRequired }: SendCallba
     if (!hasUsableNotebook || hasInvalidLink) {
       return;
     }
-    if (await drafts.sendDraft(draft.id, destination.notebook.remoteId)) {
-      const count = draft.attachments.length - sources.attachments.length;
-      onSent(count === 0 ? t('quickPanel.sent') : t('quickPanel.sentWithoutFiles', { count }));
+    const result = await drafts.sendDraft(draft.id, destination.notebook.remoteId);
+    if (result !== null) {
+      onSent(result);
     }
   }
 

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ProRequiredError, type ProFeature } from '../../billing/planLimits';
 import { MAX_ATTACHMENT_COUNT, MAX_LINK_COUNT, MAX_TEXT_LENGTH } from '../../imports/drafts/draft';
 import { DraftError, type DraftErrorCode } from '../../imports/drafts/draftError';
+import type { SendResult } from '../../imports/drafts/draftsTypes';
 import { FileSystemError } from '../../platform/fileSystem';
 
 export interface SendCallbacks {
-  onSent: (message: string) => void;
+  onSent: (result: SendResult) => void;
   onProRequired: (feature: ProFeature) => void;
 }
 
