@@ -35,6 +35,13 @@ test('a paragraph above the limit is cut at a line, and stays with its heading',
   ]);
 });
 
+test('a Markdown heading moves with the paragraph below it', () => {
+  expect(split('Intro.\n\n## Next\n\nBody text.', { maxCharacterCount: 20 })).toEqual([
+    'Intro.\n\n',
+    '## Next\n\nBody text.',
+  ]);
+});
+
 test('a line above the limit is cut at a sentence', () => {
   expect(split('“It is 3.5 m.” Is it? Yes it is.', { maxCharacterCount: 18 })).toEqual([
     '“It is 3.5 m.” ',

@@ -5,7 +5,8 @@ import { findCodeFences, findEnclosingFence, type CodeFence } from './codeFences
 /** A chunk can end where `pattern` ends. */
 interface BoundaryRule {
   pattern: RegExp;
-  isAllowedInFence: boolean;
+  /** Excludes the boundaries inside a Markdown code fence or right after a heading. */
+  keepsBlocksWhole: boolean;
 }
 
 const PARAGRAPH_END = /\n\s*\n/g;
@@ -14,11 +15,11 @@ const SENTENCE_END = /[.!?…।]["'”’)\]]?\s+|[。！？][」』）”]?\s*
 
 /** Most preferred first. */
 const BOUNDARY_RULES: BoundaryRule[] = [
-  { pattern: PARAGRAPH_END, isAllowedInFence: false },
-  { pattern: LINE_END, isAllowedInFence: false },
-  { pattern: PARAGRAPH_END, isAllowedInFence: true },
-  { pattern: LINE_END, isAllowedInFence: true },
-  { pattern: SENTENCE_END, isAllowedInFence: true },
+  { pattern: PARAGRAPH_END, keepsBlocksWhole: true },
+  { pattern: LINE_END, keepsBlocksWhole: true },
+  { pattern: PARAGRAPH_END, keepsBlocksWhole: false },
+  { pattern: LINE_END, keepsBlocksWhole: false },
+  { pattern: SENTENCE_END, keepsBlocksWhole: false },
 ];
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
@@ -49,12 +50,20 @@ function findFittingEnd(text: string, start: number, limits: ChunkLimits): numbe
   return maxEnd;
 }
 
-/** Returns the range between two boundaries of `rule` that contains the code unit at `index`. */
+function isHeadingEnd(text: string, lineEndIndex: number): boolean {
+  const lineStart = text.lastIndexOf('\n', lineEndIndex - 1) + 1;
+  return text[lineStart] === '#' && /^#{1,6} /.test(text.slice(lineStart, lineEndIndex));
+}
+
+/**
+ * Returns the range between two boundaries of `rule` that contains the code unit at `index`.
+ * `fences` is `null` for plain text.
+ */
 function findEnclosingSegment(
   text: string,
   index: number,
   rule: BoundaryRule,
-  fences: CodeFence[],
+  fences: CodeFence[] | null,
 ): { start: number; end: number } {
   let start = 0;
   // Trailing white space belongs to the last segment.
@@ -64,7 +73,11 @@ function findEnclosingSegment(
     if (boundary > lastContentIndex) {
       break;
     }
-    if (rule.isAllowedInFence || !findEnclosingFence(fences, boundary)) {
+    const dividesBlock =
+      rule.keepsBlocksWhole &&
+      fences !== null &&
+      (findEnclosingFence(fences, boundary) !== undefined || isHeadingEnd(text, match.index));
+    if (!dividesBlock) {
       if (boundary > index) {
         return { start, end: boundary };
       }
@@ -92,7 +105,7 @@ function findCharacterBoundary(text: string, maxEnd: number): number {
 }
 
 /** A segment moves whole to the next chunk if it fits there. If not, a finer rule divides it. */
-function findChunkEnd(text: string, limits: ChunkLimits, fences: CodeFence[]): number {
+function findChunkEnd(text: string, limits: ChunkLimits, fences: CodeFence[] | null): number {
   const maxEnd = findFittingEnd(text, 0, limits);
   if (maxEnd === text.length) {
     return maxEnd;
@@ -133,9 +146,9 @@ export class TextSplitter {
     this.pendingText += block;
     while (this.pendingText.length >= (isLastBlock ? 1 : this.lookaheadLength)) {
       const text = this.pendingText.slice(0, this.lookaheadLength);
-      const fences = this.isMarkdown ? findCodeFences(text, this.openFenceMarker) : [];
+      const fences = this.isMarkdown ? findCodeFences(text, this.openFenceMarker) : null;
       const end = findChunkEnd(text, this.limits, fences);
-      this.openFenceMarker = findEnclosingFence(fences, end)?.marker ?? null;
+      this.openFenceMarker = findEnclosingFence(fences ?? [], end)?.marker ?? null;
       this.pendingText = this.pendingText.slice(end);
       yield text.slice(0, end);
     }
