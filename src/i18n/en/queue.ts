@@ -49,7 +49,7 @@ export const queue = {
     cancelledAfterChunks:
       'Cancelled, {{arrivedCount, number}} of {{chunkCount, number}} parts arrived',
     cancelledAfterUnconfirmedChunk:
-      'Cancelled, {{arrivedCount, number}} of {{chunkCount, number}} parts arrived and 1 more may have',
+      'Cancelled, {{arrivedCount, number}} of {{chunkCount, number}} parts arrived, maybe 1 more',
   },
   actions: {
     retry: 'Retry',

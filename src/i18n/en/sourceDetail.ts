@@ -25,7 +25,7 @@ export const sourceDetail = {
     notSent: 'Not sent',
     sending: 'Sending',
     unconfirmed: 'May have arrived',
-    processing: 'Processing',
+    processing: 'Arrived',
     ready: 'In the notebook',
   },
   preview: {
@@ -35,7 +35,7 @@ export const sourceDetail = {
     image: '[Image]',
     describedImage: '[Image: {{description}}]',
     unsupported: 'No preview for this file type',
-    unchanged: 'It’s sent unchanged, with its images and charts, whatever your split setting.',
+    unchanged: 'It’s sent unchanged and in one piece, whatever your split setting.',
     pdf: 'Its pages are sent as they are, with their images and charts.',
     link: 'No preview for links',
     linkMessage: 'Gemini Notebook fetches this link itself.',

@@ -18,7 +18,7 @@ import type { Job } from '../../imports/queue/job';
 import type { JobActivity } from '../../imports/queue/jobActivity';
 import { canCancelJob } from '../../imports/queue/jobRules';
 import { isJobActive } from '../../imports/queue/jobStates';
-import { layout } from '../../theme/tokens';
+import { layout, typography } from '../../theme/tokens';
 import { listAllActionNames, listMainActionNames } from '../shared/jobs/jobActionNames';
 import { useJobAction } from '../shared/jobs/JobActionsProvider';
 import { getJobIcon, isNotebookFailure } from '../shared/jobs/jobPresentation';
@@ -57,6 +57,11 @@ const Title = styled(AppText)`
   flex-shrink: 1;
 `;
 
+/** One line high, so that the row keeps its height when the indicator changes. */
+const IndicatorSlot = styled.View`
+  justify-content: center;
+`;
+
 const Bar = styled(ProgressBar)`
   margin-top: 8px;
 `;
@@ -75,7 +80,8 @@ function StatusIndicator({ activity, color, percent }: JobStatus): ReactElement 
   const { formatPercent } = useFormatters();
   const icon = STATUS_ICONS[activity.kind];
   if (icon !== undefined) {
-    return <Icon name={icon} size={21} color={activity.kind === 'done' ? 'accent' : color} />;
+    const iconColor = color === 'warning' ? 'warningIndicator' : color;
+    return <Icon name={icon} size={21} color={activity.kind === 'done' ? 'accent' : iconColor} />;
   }
   return percent === null ? (
     <Spinner />
@@ -183,7 +189,9 @@ export const JobRow = memo(function JobRowContent({
           <Fill>
             <TitleLine $gap={12}>
               <Title numberOfLines={lineCount}>{job.title}</Title>
-              <StatusIndicator {...status} />
+              <IndicatorSlot style={{ height: typography.body.lineHeight * fontScale }}>
+                <StatusIndicator {...status} />
+              </IndicatorSlot>
             </TitleLine>
             <AppText
               variant="footnote"

@@ -15,7 +15,7 @@ import { CardSegment } from './CardSegment';
 
 const STATUS_ICONS = {
   notSent: { name: 'ellipse-outline', color: 'borderStrong' },
-  unconfirmed: { name: 'help-circle', color: 'warning' },
+  unconfirmed: { name: 'help-circle', color: 'warningIndicator' },
   processing: { name: 'checkmark-circle-outline', color: 'accent' },
   ready: { name: 'checkmark-circle', color: 'accent' },
 } as const;

@@ -6,7 +6,7 @@ import Markdown, {
   type MarkdownProps,
   type RenderRules,
 } from 'react-native-markdown-display';
-import { useTheme, type DefaultTheme } from 'styled-components/native';
+import styled, { useTheme, type DefaultTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { radii, typography } from '../../theme/tokens';
@@ -27,8 +27,25 @@ function ImagePlaceholder({ description }: { description: string }): ReactElemen
   );
 }
 
-/** The library's own image rule would load the image from its host. */
+const Quotation = styled.View`
+  margin-bottom: ${BLOCK_GAP}px;
+  padding-left: 12px;
+  border-left-width: 3px;
+  border-color: ${({ theme }) => theme.colors.separator};
+`;
+
+/** Cancels the last paragraph's margin, so that the quotation's bar ends with its text. */
+const QuotationContent = styled.View`
+  margin-bottom: ${-BLOCK_GAP}px;
+`;
+
 const rules: RenderRules = {
+  blockquote: (node, children) => (
+    <Quotation key={node.key}>
+      <QuotationContent>{children}</QuotationContent>
+    </Quotation>
+  ),
+  // The library's own rule would load the image from its host.
   image: node => <ImagePlaceholder key={node.key} description={node.attributes.alt} />,
 };
 
@@ -60,15 +77,7 @@ function createStyles({ colors }: DefaultTheme): MarkdownProps['style'] {
     ordered_list: { marginBottom: BLOCK_GAP },
     bullet_list_icon: listMarker,
     ordered_list_icon: listMarker,
-    blockquote: {
-      color: colors.textSubtle,
-      backgroundColor: colors.surface,
-      borderColor: colors.separator,
-      borderLeftWidth: 3,
-      marginLeft: 0,
-      marginBottom: BLOCK_GAP,
-      paddingLeft: 12,
-    },
+    blockquote: { color: colors.textSubtle },
     code_inline: { ...code, lineHeight: typography.callout.lineHeight, padding: 0 },
     code_block: codeBlock,
     fence: codeBlock,

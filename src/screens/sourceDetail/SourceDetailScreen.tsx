@@ -87,7 +87,7 @@ function JobDetail({ job, onBack }: { job: Job; onBack: () => void }): ReactElem
         renderItem={renderItem}
         ListHeaderComponent={<JobSummary job={job} />}
         contentContainerStyle={styles.content}
-        initialNumToRender={7}
+        initialNumToRender={6}
         maxToRenderPerBatch={3}
         windowSize={7}
         onEndReached={isExpanded && preview.status === 'partial' ? preview.readMore : undefined}

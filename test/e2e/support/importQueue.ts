@@ -14,7 +14,7 @@ export function getJobRow(page: Page, title: string, status = '') {
 }
 
 export async function waitUntilJobShows(page: Page, title: string, status: string) {
-  await expect(getJobRow(page, title, status)).toBeVisible({ timeout: 20_000 });
+  await expect(getJobRow(page, title, status)).toBeVisible();
 }
 
 export async function openQueue(page: Page) {
@@ -56,7 +56,7 @@ export function fillNotebook(provider: FakeProvider, notebookTitle: string) {
   }
 }
 
-/** The add's response is lost, and its source is renamed on the web before the app looks. */
+/** The add gets no response, and a source with another title appears in the notebook. */
 export async function sendUnconfirmedText(
   page: Page,
   { app, provider }: { app: AppDriver; provider: FakeProvider },
@@ -65,7 +65,7 @@ export async function sendUnconfirmedText(
 ) {
   provider.queueFault('dropRequest');
   await sendText(page, text, notebookTitle);
-  await waitUntilJobShows(page, text, 'Retry 1 of 3');
+  await waitUntilJobShows(page, text, 'Checking if it arrived');
   provider.database.addSource(notebookTitle, { title: 'Renamed on the web', text });
   await expect(async () => {
     await app.advanceTime(Math.max(...RETRY_DELAYS_MS));
