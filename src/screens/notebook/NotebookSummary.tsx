@@ -72,7 +72,7 @@ export function NotebookSummary({ notebook }: { notebook: Notebook }): ReactElem
                 {archived && <Badge label={t('notebook.archived')} />}
                 {folders[0] && (
                   <>
-                    <FolderIcon tint={folders[0].tint} />
+                    <FolderIcon tint={folders[0].tint} size={15} />
                     <FolderPath variant="footnote" color="textSubtle" numberOfLines={3}>
                       {folders.map(folder => folder.name).join(' › ')}
                     </FolderPath>
