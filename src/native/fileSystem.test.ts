@@ -42,6 +42,16 @@ test('appendBytes keeps every byte value', async () => {
   expect([...(await fileSystem.readRange('job/output', 0, 999))]).toEqual([...bytes]);
 });
 
+test.each([
+  ['a NUL character', 'speci\0c'],
+  ['a byte order mark', '\uFEFFnote'],
+  ['CJK and emoji', '睡眠 😴'],
+  ['no character', ''],
+])('readText returns written text with %s', async (_, text) => {
+  await fileSystem.writeText('note', text);
+  expect(await fileSystem.readText('note')).toBe(text);
+});
+
 test('copyFile replaces an existing file', async () => {
   await fileSystem.writeText('job/copy', 'old');
   await fileSystem.copyFile('job/input', 'job/copy');

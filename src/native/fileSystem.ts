@@ -1,4 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { FileSystemError, type FileSystem } from '../platform/fileSystem';
 import {
   listChildNames,
@@ -22,6 +23,25 @@ export function createFileSystem(options: FileSystemOptions): FileSystem {
   async function getFileSize(path: string): Promise<number | null> {
     const absolutePath = resolvePath(path);
     return (await fs.exists(absolutePath)) ? (await fs.stat(absolutePath)).size : null;
+  }
+
+  async function readBytes(absolutePath: string): Promise<Uint8Array> {
+    return fromBase64(await fs.readFile(absolutePath, 'base64'));
+  }
+
+  // On iOS, React Native ends a string at its first NUL character, which text copied from a PDF
+  // can contain. Such text passes as base64, which is too slow on Hermes to use for all text.
+  function writeText(absolutePath: string, text: string): Promise<void> {
+    return text.includes('\0')
+      ? fs.writeFile(absolutePath, toBase64(utf8fromStringLoose(text)), 'base64')
+      : fs.writeFile(absolutePath, text, 'utf8');
+  }
+
+  async function readText(absolutePath: string): Promise<string> {
+    // iOS resolves to no value if the file is not valid UTF-8.
+    const text: string = (await fs.readFile(absolutePath, 'utf8')) ?? '';
+    const isComplete = utf8fromStringLoose(text).length === (await fs.stat(absolutePath)).size;
+    return isComplete ? text : utf8toStringLoose(await readBytes(absolutePath));
   }
 
   /** Passes the absolute path of an existing file to `operation`. */
@@ -52,10 +72,10 @@ export function createFileSystem(options: FileSystemOptions): FileSystem {
   }
 
   return {
-    readText: path => accessSourceFile(path, absolutePath => fs.readFile(absolutePath, 'utf8')),
+    readText: path => accessSourceFile(path, readText),
 
     async writeText(path, text) {
-      await runFileOperation(path, () => fs.writeFile(resolvePath(path), text, 'utf8'));
+      await runFileOperation(path, () => writeText(resolvePath(path), text));
     },
 
     // The library has no ranged read, so the range passes through a temporary file.
@@ -64,7 +84,7 @@ export function createFileSystem(options: FileSystemOptions): FileSystem {
         const slicePath = `${cacheDirectory}/ranges/${createId()}`;
         try {
           await writeSlice(path, slicePath, offset, byteCount);
-          return fromBase64(await fs.readFile(slicePath, 'base64'));
+          return await readBytes(slicePath);
         } finally {
           await removeIfPresent(fs, slicePath);
         }

@@ -2,6 +2,9 @@ import { createHash } from 'node:crypto';
 import { constants, existsSync, promises as fs } from 'node:fs';
 import { dirname } from 'node:path';
 
+/** On iOS, a string crosses the native boundary as a C string. */
+const truncateAtNul = (text: string) => text.replace(/\0[^]*/, '');
+
 /** react-native-blob-util's `fs` over the real disk, with the stricter behavior of its iOS code. */
 export class FakeBlobFileSystem {
   isDiskFull = false;
@@ -25,13 +28,13 @@ export class FakeBlobFileSystem {
     return fs.readdir(path);
   }
 
-  readFile(path: string, encoding: BufferEncoding) {
-    return fs.readFile(path, encoding);
+  async readFile(path: string, encoding: BufferEncoding) {
+    return truncateAtNul(await fs.readFile(path, encoding));
   }
 
   async writeFile(path: string, data: string, encoding: BufferEncoding) {
     await this.prepareWrite(path);
-    await fs.writeFile(path, data, encoding);
+    await fs.writeFile(path, truncateAtNul(data), encoding);
   }
 
   async appendFile(path: string, data: string, encoding: BufferEncoding) {
