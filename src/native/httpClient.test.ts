@@ -35,6 +35,16 @@ test('encodes the URL characters that iOS rejects, and no existing escape', asyn
   expect(getNativeRequest().url).toBe('https://example.com/a%20b?c=1%7C2&d=5%25');
 });
 
+test.each([
+  ['encodes brackets in a query', 'https://a.test/?b[]=c%20d', 'https://a.test/?b%5B%5D=c%20d'],
+  ['keeps the brackets of an IPv6 host', 'https://[2001:db8::1]/a', 'https://[2001:db8::1]/a'],
+  ['removes the fragment', 'https://a.test/b#c#d', 'https://a.test/b'],
+])('%s', async (_, url, expectedUrl) => {
+  const { client, getNativeRequest } = createClient();
+  await client.requestText({ ...REQUEST, url });
+  expect(getNativeRequest().url).toBe(expectedUrl);
+});
+
 describe('failures', () => {
   test.each([
     ['network', false, 'notSent'],

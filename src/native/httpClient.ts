@@ -17,8 +17,21 @@ import type {
 
 /** A comma also follows the weekday of an `Expires` date, but no `name=` follows that comma. */
 const COOKIE_SEPARATOR = /, (?=[^\s;,=]+=)/;
-/** A serialized URL can contain these, and `NSURL` rejects them before iOS 17. */
-const UNSAFE_URL_CHARACTERS = /[\\^`{|}]|%(?![\da-f]{2})/gi;
+/** A serialized URL can contain these characters, which RFC 3986 allows in no path or query. */
+const UNSAFE_URL_CHARACTERS = /[[\\\]^`{|}]|%(?![\da-f]{2})/gi;
+const URL_PARTS_PATTERN = /^(https:\/\/[^/?#]*)([^#]*).*/i;
+
+/**
+ * Given one invalid character, `NSURL` fails before iOS 17, and since then also encodes each
+ * existing escape a second time. The fragment is never sent, and an IPv6 host keeps its brackets.
+ */
+function formatStrictUrl(url: string): string {
+  return url.replace(
+    URL_PARTS_PATTERN,
+    (_, origin: string, pathAndQuery: string) =>
+      origin + pathAndQuery.replace(UNSAFE_URL_CHARACTERS, encodeURIComponent),
+  );
+}
 
 function getErrorCode({ reason, hasRequestStarted }: NativeHttpFailure): HttpErrorCode {
   if (reason === 'cancelled') {
@@ -54,7 +67,7 @@ export function createHttpClient(
     return {
       requestId: createId(),
       method: request.method,
-      url: request.url.replace(UNSAFE_URL_CHARACTERS, encodeURIComponent),
+      url: formatStrictUrl(request.url),
       headers: request.headers,
       bodyText: request.body?.kind === 'text' ? request.body.text : null,
       bodyFilePath: request.body?.kind === 'file' ? resolvePath(request.body.path) : null,
