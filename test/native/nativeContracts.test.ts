@@ -115,8 +115,8 @@ describe('shares', () => {
   });
 
   test('the iOS module observes the notification that the Swift code posts', () => {
-    const [name] = findMatches(readText('ios/Sheaf/ShareReceiver.swift'), /\.Name\("(.+)"\)/g);
-    expect(inboxModuleSource).toContain(`kShareSavedNotification = @"${name}"`);
+    const [name] = findMatches(swiftSource, /shareSavedNotification = "(.+)"/g);
+    expect(inboxModuleSource).toContain(`kShareSavedNotification = "${name}"`);
   });
 });
 

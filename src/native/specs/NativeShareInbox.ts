@@ -3,7 +3,7 @@ import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-
 export interface Spec extends TurboModule {
   /** Resolves to the absolute path of the directory where native code writes incoming shares. */
   getInboxDirectory(): Promise<string>;
-  /** Emitted after this process writes a share's manifest. The iOS Share Extension cannot emit it. */
+  /** Emitted after the app or the iOS Share Extension writes a share's manifest. */
   readonly onShareSaved: CodegenTypes.EventEmitter<void>;
 }
 
