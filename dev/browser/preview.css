@@ -52,6 +52,11 @@ body {
   outline: none;
 }
 
+/* A browser scrolls a sheet's `overflow: hidden` frame to reveal a control; a phone does not. */
+#app [style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 /* San Francisco tightens its tracking at text sizes, and Inter needs to be told. */
 #app :is(div, h1, input, textarea) {
   letter-spacing: -0.011em;

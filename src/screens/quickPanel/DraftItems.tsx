@@ -24,10 +24,9 @@ const Card = styled.View`
   border-color: ${({ theme }) => theme.colors.separator};
 `;
 
-const TitleRow = styled(Row)`
+const TitleRow = styled(Row).attrs({ $gap: 8 })`
   flex-wrap: wrap;
   justify-content: space-between;
-  column-gap: 12px;
   padding-top: 4px;
 `;
 

@@ -103,6 +103,8 @@ export function DraftPage({
   return (
     <SheetPage title={t('common.addSource')} footer={footer}>
       <Content>
+        {/* The sheet grows upward, so a notice at the top does not move the fields. */}
+        <DraftNotices duplicates={duplicates} sourceCount={countSources(form.sources)} />
         {otherDraftCount > 0 && (
           <UnsentButton
             label={t('quickPanel.unsent.more', { count: otherDraftCount })}
@@ -173,7 +175,6 @@ export function DraftPage({
             />
           )}
         </ActionRow>
-        <DraftNotices duplicates={duplicates} sourceCount={countSources(form.sources)} />
         {isKeyboardVisible && destinationRow}
       </Content>
       <DiscardDialog

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Row, Separator } from '../../components/layout';
@@ -15,6 +15,8 @@ import { InlineAction } from './InlineAction';
 /** A native text input lays out all of its text, which freezes the screen above this length. */
 const MAX_EDITABLE_LENGTH = 50_000;
 const PREVIEW_LENGTH = 1000;
+/** Below this width, the character count moves to its own line. */
+const MIN_TITLE_WIDTH = 110;
 
 interface DraftTextFieldProps {
   draft: Draft;
@@ -33,12 +35,15 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   compactText: { minHeight: 46 },
-  title: { minWidth: 130, minHeight: layout.minTargetSize, fontSize: typography.callout.fontSize },
+  title: {
+    marginRight: 12,
+    minHeight: layout.minTargetSize,
+    fontSize: typography.callout.fontSize,
+  },
 });
 
 const FooterRow = styled(Row)`
   flex-wrap: wrap;
-  column-gap: 12px;
 `;
 
 const FooterText = styled(AppText).attrs({ variant: 'footnote', color: 'textSubtle' })`
@@ -48,7 +53,8 @@ const FooterText = styled(AppText).attrs({ variant: 'footnote', color: 'textSubt
 
 const LongTextNote = styled(FooterText)`
   flex-grow: 1;
-  flex-basis: 150px;
+  flex-basis: 120px;
+  margin-right: 12px;
 `;
 
 /** The text box, with the optional title and the character count on its last line. */
@@ -61,6 +67,7 @@ export function DraftTextField({
   const { t } = useTranslation();
   const { SheetTextInput } = usePlatformComponents();
   const themeProps = useTextInputTheme();
+  const { fontScale } = useWindowDimensions();
   const isTooLongToEdit = draft.text.length > MAX_EDITABLE_LENGTH;
 
   const footer = (
@@ -75,7 +82,7 @@ export function DraftTextField({
       <FooterRow>
         <SheetTextInput
           {...themeProps}
-          style={[themeProps.style, styles.title]}
+          style={[themeProps.style, styles.title, { minWidth: MIN_TITLE_WIDTH * fontScale }]}
           aria-label={t('quickPanel.title')}
           placeholder={t('quickPanel.titlePlaceholder')}
           value={draft.title}
