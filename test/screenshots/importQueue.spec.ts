@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { SAMPLE_URLS } from '../../dev/samplePages/samplePages';
 import {
   exhaustRetries,
@@ -25,6 +26,10 @@ const DAMAGED_PDF = { name: 'Week 9 slides.pdf', mimeType: 'application/pdf', co
 const ARTICLE_TITLE = 'Why spaced practice beats cramming';
 const ATLAS_TITLE = 'Heat vulnerability atlas.pdf';
 const LONG_TITLE = 'Minutes of the joint committee on street trees and night-time heat';
+
+async function waitUntilToastHides(page: Page) {
+  await expect(page.getByText('Added to the queue')).toHaveCount(0);
+}
 
 test.beforeEach(async ({ page, app }) => {
   await app.signIn();
@@ -57,7 +62,7 @@ test('jobs in each section', async ({ page, app, provider, captureScreen }) => {
   provider.queueFault({ fault: 'http429', retryAfterSeconds: 100 });
   await sendLink(page, SAMPLE_URLS.article, 'Bayesian statistics');
   await waitUntilJobShows(page, ARTICLE_TITLE, 'Retry 1 of 3');
-  await expect(page.getByText('Added to the queue')).toHaveCount(0);
+  await waitUntilToastHides(page);
   await captureScreen('queue-loaded');
 
   await getJobRow(page, ATLAS_TITLE).click();
@@ -86,6 +91,7 @@ test('a finished source', async ({ page, app, captureScreen }) => {
   await waitUntilJobShows(page, FIELD_NOTES.name, 'Done');
   await getJobRow(page, FIELD_NOTES.name).click();
   await expect(getButton(page, 'Show all')).toBeVisible();
+  await waitUntilToastHides(page);
   await captureScreen('source-done');
   await getButton(page, 'Show all').click();
   await page.getByText('See the').first().scrollIntoViewIfNeeded();
@@ -110,6 +116,7 @@ test('waiting for the network', async ({ page, app, captureScreen }) => {
   await captureScreen('queue-swipe');
   await getButton(page, 'Cancel').click();
   await waitUntilJobShows(page, 'Conference call for papers', 'Cancelled');
+  await waitUntilToastHides(page);
   await captureScreen('queue-offline');
   await getJobRow(page, slides.name).click();
   await captureScreen('source-no-preview');
@@ -121,6 +128,7 @@ test('waiting for the network', async ({ page, app, captureScreen }) => {
 test('failures that need a decision', async ({ page, app, provider, captureScreen }) => {
   await sendUnconfirmedText(page, { app, provider }, LONG_TITLE, 'Sensor transects');
   await getJobRow(page, LONG_TITLE).click();
+  await waitUntilToastHides(page);
   await captureScreen('source-unconfirmed');
   await getButton(page, 'Back').click();
 
@@ -131,5 +139,6 @@ test('failures that need a decision', async ({ page, app, provider, captureScree
   await sendText(page, 'Raster algebra recap', 'GIS lab');
   await exhaustRetries(page, app, 'Raster algebra recap');
   await expect(getButton(page, 'Retry now')).toBeVisible();
+  await waitUntilToastHides(page);
   await captureScreen('queue-needs-attention');
 });

@@ -49,12 +49,7 @@ const Summary = styled(Touchable)`
 
 const TitleLine = styled(Row)`
   align-items: flex-start;
-  justify-content: space-between;
   margin-bottom: 1px;
-`;
-
-const Title = styled(AppText)`
-  flex-shrink: 1;
 `;
 
 /** One line high, so that the row keeps its height when the indicator changes. */
@@ -188,7 +183,9 @@ export const JobRow = memo(function JobRowContent({
           <Tile icon={getJobIcon(job)} />
           <Fill>
             <TitleLine $gap={12}>
-              <Title numberOfLines={lineCount}>{job.title}</Title>
+              <Fill>
+                <AppText numberOfLines={lineCount}>{job.title}</AppText>
+              </Fill>
               <IndicatorSlot style={{ height: typography.body.lineHeight * fontScale }}>
                 <StatusIndicator {...status} />
               </IndicatorSlot>

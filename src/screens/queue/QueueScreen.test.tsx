@@ -3,6 +3,9 @@ import { renderQueue } from '../../../test/queue/renderQueue';
 import { advanceTime } from '../../../test/renderApp';
 import { RETRY_DELAYS_MS } from '../../imports/queue/retryPolicy';
 
+// Keeps the lists' batching timers from firing outside `act`.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+
 const getRow = (name: RegExp) => screen.getByRole('button', { name });
 
 async function failByNetwork({ services, sendText }) {
@@ -113,7 +116,7 @@ test('on the free plan, Import files opens the Paywall and then the picked files
   services.documents.nextSelection = [{ name: 'a.txt', mimeType: null, bytes: Buffer.from('a') }];
   await pressControl('Import files');
   await pressControl('Start free trial');
-  expect(await screen.findByText('a.txt')).toBeOnTheScreen();
+  expect(screen.getByText('a.txt')).toBeOnTheScreen();
 });
 
 test('with 2,000 jobs, a progress event renders one row', async () => {

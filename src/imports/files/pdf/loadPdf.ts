@@ -11,9 +11,12 @@ import {
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { FileError } from '../fileError';
 import type { Preparation } from '../preparation';
-import { OBJECTS_PER_TICK, parsePdf } from './parsePdf';
+import { parsePdf } from './parsePdf';
 
 export const PDF_BLOCK_BYTE_COUNT = 1024 * 1024;
+
+/** Decryption is slow, so the parser yields to the UI after about this many bytes. */
+const DECRYPTED_BYTES_PER_TICK = 32 * 1024;
 
 async function readInput(preparation: Preparation, endFraction: number): Promise<Uint8Array> {
   const { fileSystem, inputPath, inputByteCount } = preparation;
@@ -41,13 +44,14 @@ function escapeStrings(object: PDFObject): PDFObject {
 }
 
 async function decryptPdf(bytes: Uint8Array, encryptedContext: PDFContext): Promise<PDFContext> {
+  const objects = encryptedContext.enumerateIndirectObjects();
   const { context } = await PDFDocument.load(bytes, {
     password: '',
-    parseSpeed: OBJECTS_PER_TICK,
+    parseSpeed: Math.ceil((objects.length * DECRYPTED_BYTES_PER_TICK) / bytes.length),
     updateMetadata: false,
   });
   // Only these objects had encrypted strings. The others were inside encrypted object streams.
-  for (const [ref] of encryptedContext.enumerateIndirectObjects()) {
+  for (const [ref] of objects) {
     const object = context.lookup(ref);
     if (object !== undefined) {
       context.assign(ref, escapeStrings(object));

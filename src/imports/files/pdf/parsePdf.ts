@@ -2,7 +2,7 @@ import { PDFName, PDFNumber, PDFParser, PDFRawStream, type PDFContext } from '@c
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
 /** The parser yields to the UI after this many objects. */
-export const OBJECTS_PER_TICK = 50;
+const OBJECTS_PER_TICK = 50;
 
 const STREAM_KEYWORD = latin1fromString('stream');
 const END_PREFIX = latin1fromString('end');
