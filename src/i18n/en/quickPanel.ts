@@ -8,6 +8,7 @@ export const quickPanel = {
   titleUnused: 'This title won’t be used: each link and file keeps its own.',
   link: 'Web link',
   linkPlaceholder: 'Add a web link',
+  linkError: 'Enter a full web address, like https://example.com',
   paste: 'Paste',
   attachFile: 'Attach file',
   attachFilePro: 'Attach file, Pro',
@@ -53,7 +54,7 @@ export const quickPanel = {
   notSavedHint: 'Free up some space, or it will be gone when Sheaf closes.',
   shareRejected: 'Couldn’t read what you shared. It may be empty or too large.',
   errors: {
-    invalidLink: 'Enter a full web address, like https://example.com',
+    invalidLink: 'That link isn’t a web address.',
     nothingToPaste: 'Nothing to paste',
     nothingToSend: 'Add text, a link or a file first.',
     copyInProgress: 'Wait until your files are added.',

@@ -1,7 +1,13 @@
 import type { PlanLimits, ProFeature } from '../../billing/planLimits';
 import { DEFAULT_CHUNK_LIMITS } from '../../settings/chunkLimits';
 import type { JobContent, JobInput } from '../queue/job';
-import { isBlank, MAX_LINK_COUNT, type Attachment, type Draft } from './draft';
+import {
+  isBlank,
+  MAX_LINK_COUNT,
+  MAX_LINK_FIELD_LENGTH,
+  type Attachment,
+  type Draft,
+} from './draft';
 import type { DraftErrorCode } from './draftError';
 import { parseLinkField } from './links';
 import { parseSharedText } from './parseSharedText';
@@ -17,7 +23,8 @@ export interface DraftSources {
 
 /** Links that the system's own paste put in the text box are links, and not a text source. */
 function parseLinksOnlyText(text: string): string[] | null {
-  if (!/^\s*https?:\/\//i.test(text)) {
+  // This runs on each keystroke, so it skips text that is too long to be a list of links.
+  if (text.length > MAX_LINK_FIELD_LENGTH || !/^\s*https?:\/\//i.test(text)) {
     return null;
   }
   const content = parseSharedText(text);

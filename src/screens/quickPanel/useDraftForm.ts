@@ -55,7 +55,7 @@ export function useDraftForm(draft: Draft, { onSent, onProRequired }: SendCallba
 
   async function sendDraft(): Promise<void> {
     setIsEditingLink(false);
-    if (!hasUsableNotebook || hasInvalidLink) {
+    if (!hasUsableNotebook) {
       return;
     }
     const result = await drafts.sendDraft(draft.id, destination.notebook.remoteId);
@@ -67,14 +67,14 @@ export function useDraftForm(draft: Draft, { onSent, onProRequired }: SendCallba
   return {
     sources,
     destination,
-    // With an invalid link, Send stays enabled so that a tap shows the field's error.
+    // With an invalid link, Send stays enabled so that a tap says what is wrong.
     canSend:
       hasUsableNotebook &&
       sources.problem !== 'nothingToSend' &&
       sources.problem !== 'copyInProgress',
     isSending,
     errorMessage: message,
-    linkErrorMessage: hasInvalidLink && !isEditingLink ? t('quickPanel.errors.invalidLink') : null,
+    linkErrorMessage: hasInvalidLink && !isEditingLink ? t('quickPanel.linkError') : null,
     setIsEditingLink,
     editDraft(edit) {
       clearError();
