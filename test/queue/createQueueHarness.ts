@@ -3,16 +3,15 @@ import { createAccount } from '../../src/account/createAccount';
 import type { ProviderClient } from '../../src/api/providerTypes';
 import { PLAN_LIMITS, type Tier } from '../../src/billing/planLimits';
 import { createImportQueue } from '../../src/imports/queue/createImportQueue';
-import type { JobContent, JobInput } from '../../src/imports/queue/job';
+import type { Job, JobContent, JobInput } from '../../src/imports/queue/job';
 import { getJobActivity } from '../../src/imports/queue/jobActivity';
 import type { QueueOptions } from '../../src/imports/queue/queueOptions';
 import type { Services } from '../../src/platform/services';
 import { DEFAULT_CHUNK_LIMITS } from '../../src/settings/chunkLimits';
 import { createAccountStorage } from '../../src/storage/accountStorage';
 import { createStorage } from '../../src/storage/recordStore';
-import type { FakePages } from '../fakeProvider/fakeNetwork';
 import { flushPromises } from '../fakes/FakeClock';
-import { createFakeServices, signIn } from '../fakes/createFakeServices';
+import { createFakeServices, signIn, type FakeServicesOptions } from '../fakes/createFakeServices';
 
 export const ACCOUNT_ID = 'reader';
 export const NOTEBOOK_ID = 'notebook-a';
@@ -26,16 +25,20 @@ export function createTextInputs(texts: string[]): JobInput[] {
   return texts.map(text => ({ id: text, notebookRemoteId: NOTEBOOK_ID, kind: 'text', text }));
 }
 
-export interface DeviceOptions {
-  pages?: FakePages;
+export interface DeviceOptions extends Pick<FakeServicesOptions, 'clock' | 'pages'> {
   maxSourcesPerNotebook?: number;
 }
 
 /** Returns a device whose provider has one account with two empty notebooks. */
-export function createQueueDevice({ pages, maxSourcesPerNotebook = 50 }: DeviceOptions = {}) {
+export function createQueueDevice({
+  clock,
+  pages,
+  maxSourcesPerNotebook = 50,
+}: DeviceOptions = {}) {
   const notebooks = [NOTEBOOK_ID, OTHER_NOTEBOOK_ID].map(id => ({ id, title: id }));
   return createFakeServices({
     accounts: [{ id: ACCOUNT_ID, maxSourcesPerNotebook, notebooks }],
+    clock,
     pages,
   });
 }
@@ -103,6 +106,21 @@ export async function createQueueHarness(options: HarnessOptions = {}) {
     return input.id;
   }
 
+  /** Queues the texts as one batch. Resolves when all are done, and rejects if one fails. */
+  function sendBatch(texts: string[]) {
+    return new Promise<void>((resolve, reject) => {
+      let doneCount = 0;
+      harness.queue.subscribeToFinishedJobs(({ id, errorCode }) => {
+        if (errorCode !== null) {
+          reject(new Error(`Job "${id}" failed with code ${errorCode}`));
+        } else if (++doneCount === texts.length) {
+          resolve();
+        }
+      });
+      harness.queue.enqueueJobs(createTextInputs(texts)).catch(reject);
+    });
+  }
+
   async function createFileContent(name: string, content: string | Uint8Array) {
     const path = `picked/${services.createId()}`;
     await fileSystem.storeFile(
@@ -120,6 +138,7 @@ export async function createQueueHarness(options: HarnessOptions = {}) {
     plan,
     settings,
     startQueue,
+    sendBatch,
     createFileContent,
     sendText: (text = 'Notes', fields?: Partial<JobInput>) =>
       sendContent({ kind: 'text', text }, fields),
@@ -132,6 +151,17 @@ export async function createQueueHarness(options: HarnessOptions = {}) {
     getSources: (notebookId = NOTEBOOK_ID) => fakeProvider.database.getNotebook(notebookId).sources,
     getTexts: (notebookId = NOTEBOOK_ID) => harness.getSources(notebookId).map(({ text }) => text),
     listJobFiles: () => [...fileSystem.files.keys()].filter(path => path.includes('/jobs/')),
+    /** Stores `count` copies of a done job. They appear at the next launch. */
+    async storeHistory(doneJob: Job, count: number) {
+      const jobs = Array.from({ length: count }, (_, index) => ({
+        ...doneJob,
+        id: `old-${index}`,
+        url: `https://history.example/${index}`,
+      }));
+      await harness.storage.records.writeRecords(
+        Object.fromEntries(jobs.map(job => [`jobs/${job.id}`, job])),
+      );
+    },
     async setOnline(isOnline: boolean) {
       services.networkMonitor.setStatus({ isOnline });
       await flushPromises();

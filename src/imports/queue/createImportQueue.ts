@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '../../platform/deviceServices';
-import { findDuplicate } from './findDuplicate';
+import { createDuplicateFinder } from './findDuplicate';
 import type { ImportQueue, QueueConditions, QueueState } from './importQueue';
 import type { Job } from './job';
 import { createJobActions } from './jobActions';
@@ -55,6 +55,12 @@ export function createImportQueue(options: QueueOptions): ImportQueue {
     }
   }
 
+  /** Timers and monotonic time can stop while the app is suspended, so neither shows its length. */
+  function handleLifecycleChange(): void {
+    notebookReader.expireSnapshots();
+    scheduler.requestPass();
+  }
+
   function subscribeToFinishedJobs(listener: (job: Job) => void): Unsubscribe {
     return jobStore.subscribe((job, previousJob) => {
       if (hasJustFinished(job, previousJob)) {
@@ -77,8 +83,7 @@ export function createImportQueue(options: QueueOptions): ImportQueue {
       subscriptions = [
         services.networkMonitor.subscribe(refreshConditions),
         accountStore.subscribe(refreshConditions),
-        // Timers do not run while the app is suspended.
-        services.appLifecycle.subscribe(scheduler.requestPass),
+        services.appLifecycle.subscribe(handleLifecycleChange),
         jobStore.subscribe(scheduler.requestPass),
         subscribeToFinishedJobs(removeChunkFiles),
       ];
@@ -94,7 +99,7 @@ export function createImportQueue(options: QueueOptions): ImportQueue {
     refreshConditions,
     ...createJobIntake(context),
     ...createJobActions(context, scheduler),
-    findDuplicate: (notebookRemoteId, content) => findDuplicate(context, notebookRemoteId, content),
+    findDuplicate: createDuplicateFinder(context),
     subscribeToFinishedJobs,
   };
 }

@@ -1,6 +1,6 @@
-import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { ProRequiredError, type PlanLimits } from '../../billing/planLimits';
 import { DEFAULT_CHUNK_LIMITS, type ChunkLimits } from '../../settings/chunkLimits';
+import { deriveTitle } from '../drafts/deriveTitle';
 import { resolveFileFormat } from '../files/fileFormats';
 import type { Job, JobInput } from './job';
 import { convertToLinkSource, createChunk } from './jobChanges';
@@ -18,22 +18,7 @@ export interface JobOrigin {
   createdAt: number;
 }
 
-function cleanTitle(title: string): string {
-  return title.replace(/\s+/g, ' ').trim();
-}
-
-/** Returns the first line that is not blank, without a Markdown heading mark, and shortened. */
-function deriveTitle(text: string): string {
-  const firstLine = cleanTitle(/\S.{0,1000}/.exec(text)?.[0] ?? '').replace(/^#+ /, '');
-  for (const { index } of graphemeSegments(firstLine)) {
-    if (index >= MAX_DERIVED_TITLE_LENGTH) {
-      return `${firstLine.slice(0, index).trimEnd()}…`;
-    }
-  }
-  return firstLine;
-}
-
-export function needsSplitting(text: string, job: Job): boolean {
+function needsSplitting(text: string, job: Job): boolean {
   const { maxCharacterCount, maxByteCount } = job.chunkLimits ?? DEFAULT_CHUNK_LIMITS;
   return text.length > maxCharacterCount || job.sizeBytes > maxByteCount;
 }
@@ -80,13 +65,13 @@ function createEmptyJob(id: string, notebookRemoteId: string, origin: JobOrigin)
 export async function createJob(input: JobInput, origin: JobOrigin): Promise<Job> {
   const { jobFiles, planLimits } = origin;
   const emptyJob = createEmptyJob(input.id, input.notebookRemoteId, origin);
-  const userTitle = cleanTitle(input.title ?? '');
+  const userTitle = (input.title ?? '').replace(/\s+/g, ' ').trim();
   switch (input.kind) {
     case 'text': {
       if (!/\S/.test(input.text)) {
         throw new Error(`The text of input "${input.id}" is blank`);
       }
-      const title = userTitle || deriveTitle(input.text);
+      const title = userTitle || deriveTitle(input.text, MAX_DERIVED_TITLE_LENGTH);
       const job = await storeText({ ...emptyJob, title }, input.text, jobFiles);
       if (job.chunks.length === 0 && !planLimits.canSplit) {
         throw new ProRequiredError('splitting');

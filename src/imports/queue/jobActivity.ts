@@ -1,7 +1,7 @@
 import { BYTES_PER_MEGABYTE } from '../../settings/chunkLimits';
 import type { QueueConditions } from './importQueue';
 import type { Job, JobErrorCode } from './job';
-import { countArrivedChunks, hasChunkArrived } from './jobRules';
+import { countArrivedChunks, hasChunkArrived, mayChunkHaveArrived } from './jobRules';
 
 /** With the Wi-Fi setting on, a larger file waits for Wi-Fi. */
 export const WIFI_HOLD_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
@@ -73,9 +73,7 @@ export function getJobActivity(job: Job, conditions: QueueConditions): JobActivi
       return {
         kind: 'cancelled',
         arrivedChunkCount: countArrivedChunks(job),
-        mayHaveArrived: job.chunks.some(({ state }) =>
-          ['adding', 'transferring', 'unconfirmed'].includes(state),
-        ),
+        mayHaveArrived: job.chunks.some(mayChunkHaveArrived),
       };
     default:
       return getActiveJobActivity(job, conditions);

@@ -3,6 +3,7 @@ import { ArticleError } from '../../article/articleError';
 import { FileSystemError } from '../../platform/fileSystem';
 import { FileError } from '../files/fileError';
 import type { JobErrorCode } from './job';
+import { MAX_RETRY_AFTER_MS } from './retryPolicy';
 
 /** A failure that the queue detects itself. */
 export class JobError extends Error {
@@ -60,5 +61,6 @@ export function getJobErrorCode(error: unknown): JobErrorCode | null {
 }
 
 export function getRetryAfterMs(error: unknown): number | null {
-  return error instanceof ProviderError ? error.retryAfterMs : null;
+  const retryAfterMs = error instanceof ProviderError ? error.retryAfterMs : null;
+  return retryAfterMs === null ? null : Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
 }

@@ -4,6 +4,11 @@ export function hasChunkArrived({ state }: Chunk): boolean {
   return state === 'processing' || state === 'ready';
 }
 
+/** It is not known, or not yet, whether the chunk's content is in the notebook. */
+export function mayChunkHaveArrived({ state }: Chunk): boolean {
+  return state === 'adding' || state === 'transferring' || state === 'unconfirmed';
+}
+
 /** A write was sent for the chunk, and its result has not been seen yet. */
 export function isChunkUnresolved({ state }: Chunk): boolean {
   return state === 'adding' || state === 'transferring' || state === 'deleting';

@@ -15,8 +15,8 @@ export interface NotebookReader {
   /** The ids in the latest read, and those that jobs have added since. */
   listSourceIds(notebookId: string): string[];
   recordAddedSource(notebookId: string, source: RemoteSource): void;
-  /** Call after deleting a source, so that the next add counts the free slots again. */
-  expireSnapshot(notebookId: string): void;
+  /** Makes the next `getSnapshot` of every notebook a new read. */
+  expireSnapshots(): void;
 }
 
 interface NotebookEntry {
@@ -90,8 +90,10 @@ export function createNotebookReader(options: QueueOptions, signal: AbortSignal)
       getEntry(notebookId).addedSourceIds.push(source.remoteId);
       onSourceAdded(notebookId, source);
     },
-    expireSnapshot(notebookId) {
-      getEntry(notebookId).lastRead = null;
+    expireSnapshots() {
+      for (const entry of entries.values()) {
+        entry.lastRead = null;
+      }
     },
   };
 }

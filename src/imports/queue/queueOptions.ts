@@ -25,6 +25,6 @@ export interface QueueOptions {
   getKnownSourceUrls(notebookId: string): readonly string[];
   onNotebookRead(notebook: RemoteNotebook): void;
   onSourceAdded(notebookId: string, source: RemoteSource): void;
-  /** Default: `DEFAULT_MAX_CONCURRENT_ADDS`. */
+  /** The default is 4. */
   maxConcurrentAdds?: number;
 }

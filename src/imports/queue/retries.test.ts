@@ -118,6 +118,14 @@ describe('Retry-After', () => {
     expect(addTimes).toEqual([0, 45_000]);
   });
 
+  test('is limited to one day', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.queueFault({ fault: 'http429', retryAfterSeconds: 999_999_999 });
+    const jobId = await harness.sendText();
+    await harness.clock.advanceTime(86_400_000);
+    expect(harness.getJob(jobId).state).toBe('done');
+  });
+
   test('delays the other jobs of the account without using their attempts', async () => {
     const harness = await createQueueHarness();
     harness.fakeProvider.queueFault({ fault: 'http429', retryAfterSeconds: 45 });

@@ -4,6 +4,9 @@ export const RETRY_DELAYS_MS: readonly number[] = [10_000, 60_000, 300_000];
 
 export const MAX_RETRY_COUNT = RETRY_DELAYS_MS.length;
 
+/** A longer `Retry-After` is shortened to this, so that one bad header cannot stop the queue. */
+export const MAX_RETRY_AFTER_MS = 86_400_000;
+
 /** How long a write that got no response can still commit. */
 export const LATE_COMMIT_WINDOW_MS = 120_000;
 

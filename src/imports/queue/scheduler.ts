@@ -1,21 +1,14 @@
 import type { CancelTimer } from '../../platform/clock';
 import type { Job } from './job';
 import { getWaitReason, isHeldForWifi } from './jobActivity';
-import type { JobFailure } from './jobFailure';
 import { isJobRunning } from './jobStates';
 import type { QueueContext } from './queueContext';
 import { getPollDelayMs, LATE_COMMIT_WINDOW_MS } from './retryPolicy';
 import { listUnresolvedAddKeys } from './sourceMatching';
+import { createStepLimiter } from './stepLimiter';
 import { END_RETRY_WAIT_STEP, getNextStep, REQUEUE_STEP, type Step } from './steps/getNextStep';
 import { runStep, type StepRun } from './steps/runStep';
 import type { JobTiming } from './steps/step';
-
-export const DEFAULT_MAX_CONCURRENT_ADDS = 4;
-const MAX_CONCURRENT_PAGES = 4;
-/** Splitting needs much memory, and after a crash only one job must be the suspect. */
-const MAX_CONCURRENT_SPLITS = 1;
-/** After a rate limit and its `Retry-After`, adds run one at a time for this long. */
-const RATE_LIMIT_RECOVERY_MS = 60_000;
 
 /** Starts each job's next step when its conditions, its delay and the concurrency limits allow. */
 export interface Scheduler {
@@ -29,17 +22,22 @@ export interface Scheduler {
   handleConditionChange(): void;
 }
 
+/** The step to start now, or the time after which to look at the job again. */
+interface StepPlan {
+  step?: Step;
+  waitMs?: number;
+}
+
 export function createScheduler(queue: QueueContext): Scheduler {
-  const { services, store, jobStore, maxConcurrentAdds = DEFAULT_MAX_CONCURRENT_ADDS } = queue;
+  const { services, store, jobStore } = queue;
   const { clock } = services;
   const launchedAt = clock.getMonotonicTime();
+  const limiter = createStepLimiter(clock, queue.maxConcurrentAdds);
   const runs = new Map<string, StepRun>();
   const timings = new Map<string, JobTiming>();
   let isStarted = false;
   let isPassRequested = false;
   let cancelTimer: CancelTimer | null = null;
-  let providerPausedUntil = 0;
-  let throttledUntil = 0;
 
   function getTiming(jobId: string): JobTiming {
     const timing = timings.get(jobId) ?? {
@@ -55,15 +53,6 @@ export function createScheduler(queue: QueueContext): Scheduler {
     return timing;
   }
 
-  /** A rate limit applies to the account, so it slows every job. */
-  function handleFailure({ code, retryAfterMs }: JobFailure): void {
-    if (code === 'rateLimited') {
-      const resumeAt = clock.getMonotonicTime() + (retryAfterMs ?? 0);
-      providerPausedUntil = Math.max(providerPausedUntil, resumeAt);
-      throttledUntil = providerPausedUntil + RATE_LIMIT_RECOVERY_MS;
-    }
-  }
-
   function areConditionsMet(job: Job, { kind }: Step): boolean {
     const { conditions } = store.getState();
     return kind === 'resolve'
@@ -72,44 +61,29 @@ export function createScheduler(queue: QueueContext): Scheduler {
   }
 
   function getRetryWaitMs({ retry }: Job): number {
-    const waitMs = retry === null ? 0 : retry.dueAt - clock.getTime();
+    if (retry === null) {
+      return 0;
+    }
+    const waitMs = retry.dueAt - clock.getTime();
     // A wait above the whole delay means that the user has set the clock back.
-    return waitMs > (retry?.delayMs ?? 0) ? 0 : waitMs;
+    return waitMs > retry.delayMs ? 0 : waitMs;
   }
 
-  function getWaitMs(job: Job, { kind }: Step): number {
+  function getWaitMs(job: Job, step: Step): number {
     const { blockedUntil, pollCount, lastStepEndedAt } = getTiming(job.id);
     const time = clock.getMonotonicTime();
-    if (kind === 'requeue') {
-      return blockedUntil - time;
-    }
     const pollAt = pollCount === 0 ? 0 : lastStepEndedAt + getPollDelayMs(pollCount - 1);
-    const pausedUntil = kind === 'convert' || kind === 'split' ? 0 : providerPausedUntil;
-    return Math.max(Math.max(blockedUntil, pollAt, pausedUntil) - time, getRetryWaitMs(job));
-  }
-
-  function getConcurrencyLimit({ kind }: Step): number {
-    switch (kind) {
-      case 'send':
-        return clock.getMonotonicTime() < throttledUntil ? 1 : maxConcurrentAdds;
-      case 'convert':
-        return MAX_CONCURRENT_PAGES;
-      case 'split':
-        return MAX_CONCURRENT_SPLITS;
-      default:
-        return Infinity;
-    }
+    const startAt = Math.max(blockedUntil, pollAt, limiter.getPausedUntil(step));
+    return Math.max(startAt - time, getRetryWaitMs(job));
   }
 
   function canStartStep(step: Step, unresolvedAddKeys: Set<string>): boolean {
-    const rivalRuns = [...runs.values()].filter(run => run.step.kind === step.kind);
-    if (rivalRuns.length >= getConcurrencyLimit(step)) {
+    if (!limiter.hasFreeSlot(step)) {
       return false;
     }
     const addKey = step.getAddKey?.();
     return (
-      addKey === undefined ||
-      !(unresolvedAddKeys.has(addKey) || rivalRuns.some(run => run.step.getAddKey?.() === addKey))
+      addKey === undefined || !(unresolvedAddKeys.has(addKey) || limiter.isAddKeyInUse(addKey))
     );
   }
 
@@ -120,10 +94,12 @@ export function createScheduler(queue: QueueContext): Scheduler {
       timing: getTiming(job.id),
       controller: new AbortController(),
       wasOffline: false,
-      onFailure: handleFailure,
+      onFailure: limiter.recordFailure,
     };
+    const releaseSlot = limiter.acquireSlot(step);
     runs.set(job.id, run);
     void runStep(queue, run).then(() => {
+      releaseSlot();
       runs.delete(job.id);
       if (jobStore.getJob(job.id)?.state === 'done') {
         timings.delete(job.id);
@@ -132,20 +108,28 @@ export function createScheduler(queue: QueueContext): Scheduler {
     });
   }
 
-  /** Returns the step to start once its delay has passed, or `null` if the job can only wait. */
-  function chooseStep(job: Job, step: Step, unresolvedAddKeys: Set<string>): Step | null {
+  function planStep(job: Job, step: Step, unresolvedAddKeys: Set<string>): StepPlan | null {
+    // Most jobs of a large batch end here. The step that frees a slot requests the next pass.
+    if (job.state === 'queued' && job.retry === null && !limiter.hasFreeSlot(step)) {
+      return null;
+    }
     if (areConditionsMet(job, step)) {
-      if (getWaitMs(job, step) > 0) {
-        return step;
+      const waitMs = getWaitMs(job, step);
+      if (waitMs > 0) {
+        return { waitMs };
       }
       if (job.retry !== null) {
-        return END_RETRY_WAIT_STEP;
+        return { step: END_RETRY_WAIT_STEP };
       }
       if (canStartStep(step, unresolvedAddKeys)) {
-        return step;
+        return { step };
       }
     }
-    return isJobRunning(job) ? REQUEUE_STEP : null;
+    if (!isJobRunning(job)) {
+      return null;
+    }
+    const blockedMs = getTiming(job.id).blockedUntil - clock.getMonotonicTime();
+    return blockedMs > 0 ? { waitMs: blockedMs } : { step: REQUEUE_STEP };
   }
 
   /** A failure leaves hidden records, which a later pass removes. */
@@ -170,16 +154,11 @@ export function createScheduler(queue: QueueContext): Scheduler {
     let nextPassDelayMs = Infinity;
     for (const job of jobs.filter(({ id }) => !runs.has(id))) {
       const nextStep = getNextStep(job);
-      const step = nextStep && chooseStep(job, nextStep, unresolvedAddKeys);
-      if (step === null) {
-        continue;
+      const plan = nextStep && planStep(job, nextStep, unresolvedAddKeys);
+      if (plan?.step !== undefined) {
+        startStep(job, plan.step);
       }
-      const waitMs = getWaitMs(job, step);
-      if (waitMs > 0) {
-        nextPassDelayMs = Math.min(nextPassDelayMs, waitMs);
-      } else {
-        startStep(job, step);
-      }
+      nextPassDelayMs = Math.min(nextPassDelayMs, plan?.waitMs ?? Infinity);
     }
     purgeDeletedJobs();
     if (nextPassDelayMs !== Infinity) {

@@ -39,9 +39,14 @@ export function getAddKey(job: Job, chunk: Chunk): string {
 }
 
 export function listUnresolvedAddKeys(jobs: Job[]): string[] {
-  return jobs.flatMap(job =>
-    job.chunks.filter(chunk => chunk.state === 'adding').map(chunk => getAddKey(job, chunk)),
-  );
+  const addKeys: string[] = [];
+  for (const job of jobs) {
+    const chunk = job.chunks.find(({ state }) => state === 'adding');
+    if (chunk !== undefined) {
+      addKeys.push(getAddKey(job, chunk));
+    }
+  }
+  return addKeys;
 }
 
 export function listSourceIds(job: Job): string[] {

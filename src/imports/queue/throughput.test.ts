@@ -51,11 +51,7 @@ test.each([
 
 test('a progress event writes nothing and replaces no job, with 2,000 in the history', async () => {
   const harness = await createQueueHarness();
-  const doneJob = harness.getJob(await harness.sendText());
-  const history = Array.from({ length: 2_000 }, (_, index) => ({ ...doneJob, id: `old-${index}` }));
-  await harness.storage.records.writeRecords(
-    Object.fromEntries(history.map(job => [`jobs/${job.id}`, job])),
-  );
+  await harness.storeHistory(harness.getJob(await harness.sendText()), 2_000);
   await harness.restartApp();
   harness.services.httpClient.uploadDurationMs = 10_000;
   const jobId = await harness.sendFile('notes.txt', 'a'.repeat(100));

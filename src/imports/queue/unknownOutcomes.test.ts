@@ -142,6 +142,17 @@ describe('an add that got no response and did not commit', () => {
     expect(harness.getTexts()).toEqual(['Old', 'New']);
   });
 
+  test('does not adopt a source that was added while the app was suspended', async () => {
+    const harness = await createQueueHarness();
+    await harness.sendText('Earlier');
+    harness.fakeProvider.database.addSource(NOTEBOOK_ID, { title: 'Notes', text: 'Old' });
+    harness.services.appLifecycle.setForeground(true);
+    harness.fakeProvider.queueFault('dropRequest');
+    await harness.sendText('New', { title: 'Notes' });
+    await harness.clock.advanceTime(LONG_WAIT_MS);
+    expect(harness.getTexts()).toEqual(['Earlier', 'Old', 'New']);
+  });
+
   test('is not confused by the source of a job that was cleared meanwhile', async () => {
     const harness = await createQueueHarness();
     harness.fakeProvider.queueFault('dropRequest');

@@ -16,7 +16,8 @@ async function deleteRow(context: StepContext, chunk: Chunk, source: RemoteSourc
     await provider.deleteSource(job.notebookRemoteId, source.remoteId, { signal });
   } finally {
     timing.commitDeadline = services.clock.getMonotonicTime() + LATE_COMMIT_WINDOW_MS;
-    notebookReader.expireSnapshot(job.notebookRemoteId);
+    // The next add must count the freed slot.
+    notebookReader.expireSnapshots();
   }
   await storeChunk(context, chunk, UNSENT_CHUNK_FIELDS);
 }

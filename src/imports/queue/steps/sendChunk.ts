@@ -83,12 +83,15 @@ async function handleAddError(context: StepContext, chunk: Chunk, error: unknown
 
 async function transferFile(context: StepContext, chunk: Chunk, sourceId: string): Promise<void> {
   const { job, services, provider, signal, updateJob, reportProgress } = context;
+  if (chunk.path === null) {
+    throw new Error(`Chunk ${chunk.index} has no path to upload`);
+  }
   const upload = {
     notebookId: job.notebookRemoteId,
     sourceId,
     fileName: getAddName(job, chunk),
     mimeType: FILE_FORMATS[job.extension].mimeType,
-    path: chunk.path ?? '',
+    path: chunk.path,
     sizeBytes: chunk.byteSize,
     onProgress: (sentByteCount: number) => reportProgress(sentByteCount / chunk.byteSize),
   };
