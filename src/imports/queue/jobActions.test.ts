@@ -110,6 +110,22 @@ describe('move', () => {
     expect(harness.getSources(OTHER_NOTEBOOK_ID)).toEqual([]);
   });
 
+  test('is refused while the bytes of an adopted row can still arrive', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.queueFault('dropResponseAfterCommit');
+    harness.fakeProvider.queueFault({
+      fault: 'commitLate',
+      operations: ['finalizeUpload'],
+      delayMs: 60_000,
+    });
+    const jobId = await harness.sendFile('notes.txt', 'Notes');
+    await harness.queue.cancelJobs([jobId]);
+    await harness.clock.advanceTime(30_000);
+    await harness.queue.moveJob(jobId, OTHER_NOTEBOOK_ID);
+    await harness.clock.advanceTime(LONG_WAIT_MS);
+    expect([...harness.getTexts(), ...harness.getTexts(OTHER_NOTEBOOK_ID)]).toEqual(['Notes']);
+  });
+
   test('is possible after the notebook of an unknown add was deleted', async () => {
     const harness = await createQueueHarness();
     harness.fakeProvider.queueFault('dropRequest');

@@ -14,8 +14,11 @@ async function deleteRow(context: StepContext, chunk: Chunk, source: RemoteSourc
   await storeChunk(context, chunk, { state: 'deleting' });
   try {
     await provider.deleteSource(job.notebookRemoteId, source.remoteId, { signal });
-  } finally {
+  } catch (error) {
+    // An earlier try may have got no response, so every failure gets the long window.
     timing.commitDeadline = services.clock.getMonotonicTime() + LATE_COMMIT_WINDOW_MS;
+    throw error;
+  } finally {
     // The next add must count the freed slot.
     notebookReader.expireSnapshots();
   }
@@ -45,7 +48,11 @@ export async function resolveUpload(context: StepContext, chunk: Chunk): Promise
   if (!chunk.isAdopted) {
     return deleteRow(context, chunk, source);
   }
-  // An adopted row could be someone else's, so it is reused or left, and never deleted.
+  // An adopted row could be someone else's, so it is reused or left, and never deleted. Its bytes
+  // can therefore still arrive late.
+  if (startedAt < timing.commitDeadline) {
+    return 'poll';
+  }
   const isReusable = source.status === 'preparing';
   return storeChunk(context, chunk, isReusable ? { state: 'registered' } : UNSENT_CHUNK_FIELDS);
 }

@@ -67,16 +67,21 @@ async function markAdding(
   return isMarked;
 }
 
+/** Records until when the write that just failed with `error` can still commit. */
+function setCommitDeadline({ services, timing }: StepContext, error: unknown): void {
+  const isSettled = error instanceof ProviderError && error.isSettled;
+  const windowMs = isSettled ? VISIBILITY_WINDOW_MS : LATE_COMMIT_WINDOW_MS;
+  timing.commitDeadline = services.clock.getMonotonicTime() + windowMs;
+}
+
 /** Keeps the marker of an add that may have committed, so that `resolveAdd` runs next. */
 async function handleAddError(context: StepContext, chunk: Chunk, error: unknown): Promise<void> {
-  const { services, timing, updateJob, classifyError } = context;
+  const { timing, updateJob, classifyError } = context;
   if (error instanceof ProviderError && !error.isOutcomeUnknown) {
     await updateJob(job => changeChunk(job, chunk.index, UNSENT_CHUNK_FIELDS));
     throw error;
   }
-  const isSettled = error instanceof ProviderError && error.isSettled;
-  timing.commitDeadline =
-    services.clock.getMonotonicTime() + (isSettled ? VISIBILITY_WINDOW_MS : LATE_COMMIT_WINDOW_MS);
+  setCommitDeadline(context, error);
   timing.deferredFailure = classifyError(error);
   await updateJob(job => (isJobActive(job) ? { ...job, state: 'queued' } : job));
 }
@@ -95,7 +100,12 @@ async function transferFile(context: StepContext, chunk: Chunk, sourceId: string
     sizeBytes: chunk.byteSize,
     onProgress: (sentByteCount: number) => reportProgress(sentByteCount / chunk.byteSize),
   };
-  await provider.uploadFile(upload, { signal });
+  try {
+    await provider.uploadFile(upload, { signal });
+  } catch (error) {
+    setCommitDeadline(context, error);
+    throw error;
+  }
   await updateJob(latestJob =>
     recordChunk(latestJob, chunk.index, { state: 'processing' }, services.clock.getTime()),
   );
