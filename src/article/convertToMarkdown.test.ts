@@ -76,6 +76,11 @@ describe('tables', () => {
       `Sizes\n\n${HEADER}| 1 | 2 |`,
     ],
     [
+      'a date column',
+      '<table><tr><td class="date">A<td>B<tr><td class="date">1<td>2</table>',
+      `${HEADER}| 1 | 2 |`,
+    ],
+    [
       'a layout table',
       '<table><tr><td><h2>Left</h2><p>One</p></td><td><p>Two</p></td></tr></table>',
       '## Left\n\nOne\n\nTwo',

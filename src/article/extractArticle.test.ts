@@ -41,6 +41,16 @@ describe('content selection', () => {
     expect((await extractArticle(html, PAGE_URL)).markdown).toBe(`${PROSE} a < b \\&amp; c`);
   });
 
+  test('reads a short article whose class names a kind of clutter', async () => {
+    const html = `<article class="tag-social"><h1>Tides</h1><p>${PROSE}</p></article>`;
+    expect((await extractArticle(html, PAGE_URL)).markdown).toBe(PROSE);
+  });
+
+  test('does not repeat a CJK title in the body', async () => {
+    const html = `<title>潮汐｜海の図鑑</title><article><h1>潮汐</h1><p>${PROSE}</p></article>`;
+    expect((await extractArticle(html, PAGE_URL)).markdown).toBe(PROSE);
+  });
+
   test('reads a short CJK article', async () => {
     const text = '潮の満ち引きは月と太陽の引力によって起こる。'.repeat(4);
     expect((await extractArticle(`<p>${text}</p>`, PAGE_URL)).markdown).toBe(text);

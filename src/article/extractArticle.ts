@@ -51,10 +51,18 @@ export async function extractArticle(
 
   const baseHref = page.head.querySelectorAll('base')[0]?.getAttribute('data-href');
   const baseUrl = (baseHref && resolveWebUrl(baseHref, url)) || url;
-  return {
-    ...mergeMetadata(result ?? { title: page.title }, bodyMetadata, url),
-    markdown: await convertToMarkdown(content, baseUrl, monitor),
-  };
+  const metadata = mergeMetadata(result ?? { title: page.title }, bodyMetadata, url);
+  removeTitleHeading(content, metadata.title);
+  return { ...metadata, markdown: await convertToMarkdown(content, baseUrl, monitor) };
+}
+
+/** Readability does this only for a title in Latin letters that the page's head states. */
+function removeTitleHeading(content: PageNode, title: string): void {
+  const [heading] = content.querySelectorAll('h1,h2');
+  const text = heading?.textContent.trim();
+  if (text && title.startsWith(text) && content.textContent.trimStart().startsWith(text)) {
+    heading?.remove();
+  }
 }
 
 /** Moves `posts` out of the page into one element, with a rule between them. */

@@ -17,7 +17,7 @@ export function protectStructure(page: PageDocument): void {
   const { body } = page;
   body.querySelectorAll('pre').forEach(pre => flattenCodeBlock(page, pre));
   body.querySelectorAll('math').forEach(math => replaceFormula(page, math));
-  body.querySelectorAll('pre,table').forEach(unwrapBlock);
+  body.querySelectorAll('pre,table').forEach(clearWrapperNames);
   body.querySelectorAll(HEADING_TAGS).forEach(simplifyHeading);
   for (const note of body.querySelectorAll('aside')) {
     note.tagName = 'BLOCKQUOTE';
@@ -82,7 +82,7 @@ function isWrapper(parent: PageNode | null, block: PageNode): parent is PageNode
   );
 }
 
-function unwrapBlock(block: PageNode): void {
+function clearWrapperNames(block: PageNode): void {
   if (block.tagName === 'PRE' || block.querySelectorAll('th').length > 0) {
     for (let parent = block.parentNode; isWrapper(parent, block); parent = parent.parentNode) {
       parent.className = parent.id = '';
@@ -95,7 +95,7 @@ function simplifyHeading(heading: PageNode): void {
     const isPermalinkSymbol = /^[\s\u200b#¶§]*$|^🔗$/.test(link.textContent);
     if (isPermalinkSymbol) {
       link.remove();
-    } else if (link.hasAttribute('href')) {
+    } else if (link.getAttribute('data-href')?.startsWith('#')) {
       link.tagName = 'SPAN';
       link.className = '';
     }

@@ -45,6 +45,10 @@ export function removeClutter(parent: PageNode, pageKind: PageKind): void {
 
 function isClutter(element: PageNode, pageKind: PageKind): boolean {
   const { tagName, className } = element;
+  // Removing a cell would shift the columns after it.
+  if (tagName === 'TD') {
+    return false;
+  }
   const isCandidate =
     tagName === 'NOSCRIPT' ||
     (tagName === 'FIGCAPTION' && pageKind === 'article') ||
@@ -52,8 +56,8 @@ function isClutter(element: PageNode, pageKind: PageKind): boolean {
   return (
     isCandidate &&
     getTextLength(element) <= MAX_CLUTTER_LENGTH &&
-    // An embedded social post is a quotation.
-    element.querySelectorAll('blockquote').length === 0
+    // An embedded social post is a quotation, and a short article has the headline.
+    element.querySelectorAll('blockquote,h1').length === 0
   );
 }
 
