@@ -117,6 +117,18 @@ export function compareSortIndex(first: Folder | Notebook, second: Folder | Note
   return first.sortIndex - second.sortIndex;
 }
 
+/** Returns the values of `next` that `previous` lacks or holds as another object. */
+export function listChangedValues<Value>(
+  previous: ReadonlyMap<string, Value>,
+  next: ReadonlyMap<string, Value>,
+): Value[] {
+  const values: Value[] = [];
+  if (previous !== next) {
+    next.forEach((value, id) => previous.get(id) !== value && values.push(value));
+  }
+  return values;
+}
+
 /** Returns `layout` with the given records added or replaced. */
 export function putRecords(
   layout: Layout,

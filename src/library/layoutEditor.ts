@@ -2,7 +2,14 @@ import type { PlanLimits } from '../billing/planLimits';
 import type { Services } from '../platform/services';
 import { applyCollections, type CollectionPreview } from './collections';
 import { assertCanCreateFolder } from './folderRules';
-import { putRecords, type Destination, type ItemRef, type Layout, type SortOrder } from './layout';
+import {
+  listChangedValues,
+  putRecords,
+  type Destination,
+  type ItemRef,
+  type Layout,
+  type SortOrder,
+} from './layout';
 import * as edits from './layoutEdits';
 import { addUnknownNotebooks, applyLayoutFile, type LayoutFile } from './layoutFile';
 import { deriveLayoutState, type LibraryStore } from './libraryState';
@@ -44,9 +51,10 @@ export function createLayoutEditor(options: LayoutEditorOptions): LayoutEditor {
   function commitLayout(layout: Layout): void {
     const previousFolders = store.getState().folders;
     const updatedAt = services.clock.getTime();
-    const folders = [...layout.folders.values()]
-      .filter(folder => folder !== previousFolders.get(folder.id))
-      .map(folder => ({ ...folder, updatedAt }));
+    const folders = listChangedValues(previousFolders, layout.folders).map(folder => ({
+      ...folder,
+      updatedAt,
+    }));
     store.setState(deriveLayoutState(putRecords(layout, { folders })));
   }
 

@@ -5,12 +5,14 @@ import { hasValidAncestors } from './folderRules';
 import {
   EMPTY_LAYOUT,
   FOLDER_TINTS,
+  listChangedValues,
   putRecords,
   type Folder,
   type Layout,
   type Notebook,
 } from './layout';
 import type { LibraryMetadata } from './libraryState';
+import { getItemId } from './siblingOrder';
 
 const METADATA_KEY = 'library/metadata';
 const SHARD_KEY_PREFIX = 'library/shards/';
@@ -69,23 +71,17 @@ function getShardIndex(id: string): number {
   return hash % SHARD_COUNT;
 }
 
-function listChangedIds<Item>(
-  previous: ReadonlyMap<string, Item>,
-  next: ReadonlyMap<string, Item>,
-): string[] {
-  const changedIds: string[] = [];
-  if (previous !== next) {
-    next.forEach((item, id) => previous.get(id) !== item && changedIds.push(id));
-    previous.forEach((_item, id) => !next.has(id) && changedIds.push(id));
-  }
-  return changedIds;
-}
-
 function buildChangedShards(previous: Layout, next: Layout): Record<string, Shard> {
   const shards = new Map<number, Shard>();
-  listChangedIds(previous.folders, next.folders)
-    .concat(listChangedIds(previous.notebooks, next.notebooks))
-    .forEach(id => shards.set(getShardIndex(id), { folders: [], notebooks: [] }));
+  const changedItems = [
+    ...listChangedValues(previous.notebooks, next.notebooks),
+    ...listChangedValues(previous.folders, next.folders),
+    // The reverse comparison finds deleted folders. A notebook is never deleted.
+    ...listChangedValues(next.folders, previous.folders),
+  ];
+  changedItems.forEach(item =>
+    shards.set(getShardIndex(getItemId(item)), { folders: [], notebooks: [] }),
+  );
   if (shards.size > 0) {
     next.folders.forEach((folder, id) => shards.get(getShardIndex(id))?.folders.push(folder));
     next.notebooks.forEach((item, id) => shards.get(getShardIndex(id))?.notebooks.push(item));

@@ -8,6 +8,7 @@ import {
   dragRow,
   getArchiveFilter,
   getButton,
+  getCenter,
   getPinnedSection,
   getRow,
   liftRow,
@@ -167,6 +168,7 @@ test.describe('student account', () => {
 test('a drag to the edge scrolls to a folder that was off the screen', async ({ page, app }) => {
   await app.signIn('large');
   await createFolders(page, ['Thesis']);
+  const { y: firstFolderY } = await getCenter(getRow(page, 'Thesis'));
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 1200);
   await expect.poll(async () => (await listRowTitles(page)).length).toBeGreaterThan(30);
@@ -175,14 +177,27 @@ test('a drag to the edge scrolls to a folder that was off the screen', async ({ 
 
   await page.mouse.move(start.x, 60, { steps: 8 });
   await expect(getRow(page, 'Thesis')).toBeInViewport();
-  await expect(async () => {
-    const box = await page.getByRole('heading', { name: 'Folders' }).boundingBox();
-    await page.mouse.move(start.x, box!.y + box!.height + 78, { steps: 4 });
-    await expect(page.getByText('Release to move into Thesis')).toBeVisible({ timeout: 1000 });
-  }).toPass();
-  await page.mouse.up();
+  await expect(page.getByText('Drag to reorder')).toBeVisible();
+  await page.mouse.move(start.x, firstFolderY + start.height, { steps: 8 });
+  await dropRow(page, 'Release to move into Thesis');
 
   await expectNotebookCount(page, 'Thesis', '1 notebook');
+});
+
+test('holding a row at the top edge opens its menu without scrolling', async ({ page, app }) => {
+  await app.signIn('large');
+  await expect.poll(async () => (await listRowTitles(page)).length).toBeGreaterThan(20);
+  const row = getRow(page, (await listRowTitles(page))[8]!);
+  await row.evaluate(element => element.scrollIntoView({ block: 'start' }));
+  const center = await getCenter(row);
+
+  await page.mouse.move(center.x, center.y);
+  await page.mouse.down();
+  await expect(page.getByText('Drag to reorder')).toBeVisible();
+  expect(await getCenter(row)).toEqual(center);
+  await page.mouse.up();
+
+  await expect(page.getByRole('menu')).toBeVisible();
 });
 
 test('the list mounts only the rows near the screen', async ({ page, app }) => {

@@ -5,6 +5,9 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 import { PROVIDER_HOME_URL } from '../../api/providerUrls';
 import { ItemContent } from './rows/ItemContent';
 
+// The list, the navigator and the animations update on timers that no test here waits for.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+
 const TITLES = ['Urban heat', 'Política', 'Sleep'];
 
 function createServices(titles = TITLES) {
@@ -200,7 +203,6 @@ test('a damaged layout file says why it was refused', async () => {
 });
 
 test('Android’s Back ends the menu, selection, search and Archive filter, in order', async () => {
-  await renderLibrary();
   jest.replaceProperty(Platform, 'OS', 'android');
   const handlers = new Set<(event: never) => unknown>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
@@ -208,13 +210,16 @@ test('Android’s Back ends the menu, selection, search and Archive filter, in o
     return { remove: () => handlers.delete(handler) };
   });
   const pressBack = () => act(() => void [...handlers].at(-1)?.(undefined as never));
+  await renderLibrary();
   toggleArchive();
   typeQuery('sleep');
   chooseHeaderAction('Select');
+  expect(screen.getByText('0 selected')).toBeOnTheScreen();
 
   pressBack();
   expect(screen.queryByText('0 selected')).toBeNull();
   pressLabel('More');
+  expect(screen.getByRole('menuitem', { name: 'Select' })).toBeOnTheScreen();
   pressBack();
   expect(screen.queryByRole('menuitem')).toBeNull();
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('sleep');

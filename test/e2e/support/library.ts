@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
 const POINTER_STEP_COUNT = 8;
+const ACTIVATION_OFFSET = 3;
 
 /** A row's accessible name is its title, a comma and its details. */
 export function getRow(page: Page, title: string, role: 'button' | 'checkbox' = 'button') {
@@ -38,13 +39,20 @@ export async function getCenter(locator: Locator) {
 }
 
 /** Presses a row until it lifts, and returns the pointer's position. */
-export async function liftRow(page: Page, title: string) {
+async function holdRow(page: Page, title: string) {
   const row = getRow(page, title);
   await row.evaluate(element => element.scrollIntoView({ block: 'center' }));
   await row.hover();
   const center = await getCenter(row);
   await page.mouse.down();
   await expect(page.getByText(/^Drag (to reorder|between rows)/)).toBeVisible();
+  return center;
+}
+
+/** The drag is measured from where the pointer first exceeds the activation distance. */
+export async function liftRow(page: Page, title: string) {
+  const center = await holdRow(page, title);
+  await page.mouse.move(center.x, center.y + ACTIVATION_OFFSET);
   return center;
 }
 
@@ -62,7 +70,7 @@ export async function dragRow(
   // Rows that the dragged row passes on its way down move up by its height.
   const gapOffset = (end.height + (end.y < start.y ? start.height : -start.height)) / 2;
   const y = 'below' in target ? end.y + gapOffset : end.y + gapOffset - end.height * 0.4;
-  await page.mouse.move(start.x, y, { steps: POINTER_STEP_COUNT });
+  await page.mouse.move(start.x, y + ACTIVATION_OFFSET, { steps: POINTER_STEP_COUNT });
 }
 
 export async function swipeRow(page: Page, title: string) {
@@ -76,7 +84,7 @@ export async function swipeRow(page: Page, title: string) {
 }
 
 export async function openRowMenu(page: Page, title: string) {
-  await liftRow(page, title);
+  await holdRow(page, title);
   await page.mouse.up();
   await expect(page.getByRole('menu')).toBeVisible();
 }
