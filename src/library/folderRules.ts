@@ -7,6 +7,7 @@ export const MAX_FOLDER_NAME_LENGTH = 60;
 export const MAX_FOLDER_DEPTH = PLAN_LIMITS.pro.maxFolderDepth;
 /** One grapheme can hold any number of combining marks; the longest emoji has 15 code units. */
 const MAX_FOLDER_NAME_CODE_UNITS = MAX_FOLDER_NAME_LENGTH * 16;
+const CONTROL_PATTERN = /\p{Cc}+/gu;
 const INVISIBLE_TEXT_PATTERN = /^[\s\u200b-\u200f\u2060]*$/;
 
 export type FolderRuleCode = 'invalidName' | 'folderNotFound' | 'cycle' | 'tooDeep';
@@ -22,9 +23,9 @@ export class FolderRuleError extends Error {
   }
 }
 
-/** Trims `name`, and replaces each line break or tab in it with a space. */
+/** Trims `name`, and replaces each run of control characters, such as a line break, with a space. */
 export function normalizeFolderName(name: string): string {
-  return name.trim().replace(/[\t\n\r]+/g, ' ');
+  return name.replace(CONTROL_PATTERN, ' ').trim();
 }
 
 export function isValidFolderName(name: string): boolean {

@@ -27,7 +27,7 @@ const LAYOUT = buildLayout(
 const TEXT = serializeLayout(LAYOUT);
 const FILE = parseLayoutFile(TEXT);
 
-function editFile(edit: (file: typeof FILE & { version: number }) => void) {
+function editFile(edit: (file: Omit<typeof FILE, 'version'> & { version: unknown }) => void) {
   const file = JSON.parse(TEXT);
   edit(file);
   return JSON.stringify(file);
@@ -71,6 +71,7 @@ describe('reading a file', () => {
   });
 
   test.each([
+    ['version', editFile(file => (file.version = '1'))],
     ['folders.1.name', editFile(file => (file.folders[1].name = 'n'.repeat(61)))],
     ['folders.1.id', editFile(file => (file.folders[1].id = 'thesis'))],
     ['notebooks.2.remoteId', editFile(file => (file.notebooks[2].remoteId = 'a'))],

@@ -45,8 +45,9 @@ export class LayoutFileError extends Error {
 }
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
-const headerSchema = z.looseObject({ format: z.literal(FORMAT_NAME), version: z.number() });
+const headerSchema = z.looseObject({ format: z.literal(FORMAT_NAME) });
 const contentSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
   folders: z.array(
     z.object({
       id: idSchema,
@@ -149,11 +150,11 @@ export function parseLayoutFile(text: string): LayoutFile {
   if (!header.success) {
     throw new LayoutFileError('notLayout');
   }
-  if (header.data.version > FORMAT_VERSION) {
+  const { version, folders, notebooks } = header.data;
+  if (typeof version === 'number' && version > FORMAT_VERSION) {
     throw new LayoutFileError('newerVersion');
   }
   // Counted first, so that a huge list is refused without validating each entry.
-  const { folders, notebooks } = header.data;
   if (exceedsLength(folders, MAX_FOLDER_COUNT) || exceedsLength(notebooks, MAX_NOTEBOOK_COUNT)) {
     throw new LayoutFileError('tooLarge');
   }

@@ -88,6 +88,25 @@ test.describe('student account', () => {
     await expectFirstRows(page, ['Thesis', 'Defense prep']);
   });
 
+  test('a finger drags a notebook into a folder', async ({ page }) => {
+    await createFolders(page, ['Thesis']);
+    const start = await getCenter(getRow(page, 'Defense prep'));
+    const endY = (await getCenter(getRow(page, 'Thesis'))).y + start.height;
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (type: 'touchStart' | 'touchMove', y: number) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: start.x, y }] });
+
+    await sendTouch('touchStart', start.y);
+    await expect(page.getByText('Drag to reorder')).toBeVisible();
+    for (let y = start.y; y > endY; y -= 8) {
+      await sendTouch('touchMove', y);
+    }
+    await expect(page.getByText('Release to move into Thesis')).toBeVisible();
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expectNotebookCount(page, 'Thesis', '1 notebook');
+  });
+
   test('consecutive drags reorder notebooks', async ({ page }) => {
     await dragRow(page, 'Urban heat islands', { below: 'Defense prep' });
     await dropRow(page, 'Release to reorder');

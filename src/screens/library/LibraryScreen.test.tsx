@@ -148,6 +148,12 @@ describe('row actions', () => {
     expect(listRowTitles()).toEqual(['Política', 'Urban heat', 'Sleep']);
   });
 
+  test('a long press without a touch opens the menu, where the first row cannot move up', async () => {
+    await renderLibrary();
+    fireEvent(getRow('Urban heat'), 'longPress');
+    expect(screen.getByRole('menuitem', { name: 'Move up' })).toBeDisabled();
+  });
+
   test('Pin adds a card and plays a haptic effect', async () => {
     const { services } = await renderLibrary();
     runRowAction('Sleep', 'Pin');

@@ -69,7 +69,7 @@ function Card({ row }: { row: ItemRow }): ReactElement {
         delayLongPress={LONG_PRESS_DELAY_MS}
         onLongPress={() => {
           haptics.playEffect('impactMedium');
-          openMenu(buttonRef.current, actions.menuItems);
+          openMenu(buttonRef.current, actions.listMenuItems());
         }}
         onPress={actions.openItem}
       >

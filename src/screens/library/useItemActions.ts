@@ -6,7 +6,7 @@ import type { SwipeAction } from '../../components/SwipeableRow';
 import { useWorkspace } from '../../context/RuntimeContext';
 import { getStepDestination } from '../../library/dropTarget';
 import { MAX_FOLDER_DEPTH } from '../../library/folderRules';
-import { getFolderChain, type Folder } from '../../library/layout';
+import { getFolderChain, type Destination, type Folder } from '../../library/layout';
 import { getRowItem, getRowRecord, type ItemRow } from '../../library/libraryRows';
 import { buildSortItems } from './buildSortItems';
 import { useCommands } from './useCommands';
@@ -15,10 +15,15 @@ import { openSheet, useViewStore } from './viewStore';
 /** Only rows of the `tree` can be dragged, so only they offer Move up and Move down. */
 export type RowContext = 'tree' | 'results' | 'pinned' | 'archive';
 
+interface ItemAction extends MenuItem {
+  /** Called when the menu opens, since the answer can change without the row re-rendering. */
+  isAvailable?: () => boolean;
+}
+
 interface ItemActions {
   openItem: () => void;
   swipeActions: SwipeAction[];
-  menuItems: MenuItem[];
+  listMenuItems: () => MenuItem[];
   /** Offers the menu's items to screen readers. */
   accessibilityProps: Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 }
@@ -56,11 +61,15 @@ export function useItemActions(row: ItemRow, context: RowContext): ItemActions {
     onPress: () => openSheet(view, { kind: 'move', items }),
   };
 
-  const buildStepItem = (direction: 'up' | 'down'): MenuItem => ({
+  const getStep = (direction: 'up' | 'down'): Destination | null =>
+    getStepDestination(library.store.getState().tree, row, direction);
+
+  const buildStepItem = (direction: 'up' | 'down'): ItemAction => ({
     label: t(direction === 'up' ? 'library.actions.moveUp' : 'library.actions.moveDown'),
     icon: `arrow-${direction}`,
+    isAvailable: () => getStep(direction) !== null,
     onPress() {
-      const destination = getStepDestination(library.store.getState().tree, row, direction);
+      const destination = getStep(direction);
       if (destination) {
         commands.moveItems(items, destination);
       }
@@ -74,11 +83,12 @@ export function useItemActions(row: ItemRow, context: RowContext): ItemActions {
     onPress: () => view.setState({ dialog: { kind: 'deleteFolder', folder } }),
   });
 
-  const buildFolderItems = (folder: Folder): MenuItem[] => [
+  const buildFolderItems = (folder: Folder): ItemAction[] => [
     {
       label: t('library.actions.newSubfolder'),
       icon: 'return-down-forward-outline',
-      isDisabled: getFolderChain(library.store.getState(), folder.id).length >= MAX_FOLDER_DEPTH,
+      isAvailable: () =>
+        getFolderChain(library.store.getState(), folder.id).length < MAX_FOLDER_DEPTH,
       onPress: () => commands.startFolderCreation(folder.id),
     },
     {
@@ -96,7 +106,7 @@ export function useItemActions(row: ItemRow, context: RowContext): ItemActions {
     onPress: () => drafts.openPanel({ notebookRemoteId }),
   });
 
-  function listMenuItems(): MenuItem[] {
+  function listActions(): ItemAction[] {
     const deleteItems = row.kind === 'folder' ? [buildDeleteItem(row.folder)] : [];
     if (context === 'archive') {
       return [restore, ...deleteItems];
@@ -119,11 +129,12 @@ export function useItemActions(row: ItemRow, context: RowContext): ItemActions {
     }
   }
 
-  const menuItems = listMenuItems();
-  const enabledItems = menuItems.filter(item => !item.isDisabled);
+  const actions = listActions();
+  const enabledItems = actions.filter(item => !item.isDisabled);
   return {
     openItem,
-    menuItems,
+    listMenuItems: () =>
+      actions.map(action => ({ isDisabled: action.isAvailable?.() === false, ...action })),
     swipeActions: context === 'archive' ? [restore] : [pin, archive],
     accessibilityProps: {
       accessibilityActions: enabledItems.map(({ label }) => ({ name: label, label })),

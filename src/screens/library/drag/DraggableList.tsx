@@ -62,6 +62,12 @@ interface DraggableListProps<Row>
   onScrollOffsetChange: (offset: number) => void;
 }
 
+interface ActiveDrag<Row> {
+  rows: Row[];
+  fromIndex: number;
+  values: DragValues;
+}
+
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 const CellFrame = styled.View<{ $isHidden: boolean }>`
@@ -79,15 +85,12 @@ const renderGap = (): ReactElement => <Gap />;
 
 interface CellProps<Row> extends RenderItemParams<Row> {
   RowComponent: DraggableListProps<Row>['RowComponent'];
-  onLift: (onReleaseInPlace: () => void) => void;
+  onLift: (drag: () => void, onReleaseInPlace: () => void) => void;
 }
 
 function Cell<Row>({ item, isActive, drag, RowComponent, onLift }: CellProps<Row>): ReactElement {
   const startDrag = useCallback<RowDrag['startDrag']>(
-    onReleaseInPlace => {
-      onLift(onReleaseInPlace);
-      drag();
-    },
+    onReleaseInPlace => onLift(drag, onReleaseInPlace),
     [drag, onLift],
   );
   return (
@@ -102,9 +105,9 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
   const { listRef, rows, RowComponent, renderLiftedRow, isRefreshing, onRefresh, ...rest } = props;
   const { onDragStart, onDragMove, onDragEnd, ...listProps } = rest;
   const { colors } = useTheme();
-  const [values, setValues] = useState<DragValues | null>(null);
+  const valuesRef = useRef<DragValues>(null);
   // The library abandons a drag when its data changes, so a drag keeps the rows that it began with.
-  const [drag, setDrag] = useState<{ rows: Row[]; fromIndex: number } | null>(null);
+  const [drag, setDrag] = useState<ActiveDrag<Row> | null>(null);
   const [remountCounts] = useState(() => new Map<string, number>());
   const gesture = useRef({
     position: null as DragPosition | null,
@@ -112,8 +115,14 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
     onReleaseInPlace: () => {},
   });
 
-  const handleLift = useCallback((onReleaseInPlace: () => void) => {
-    gesture.current = { position: null, isReleased: false, onReleaseInPlace };
+  const handleLift = useCallback<CellProps<Row>['onLift']>((beginDrag, onReleaseInPlace) => {
+    // Without a finger on the list, as with a screen reader, no release would end the drag.
+    if (valuesRef.current?.isTouchActiveNative.get()) {
+      gesture.current = { position: null, isReleased: false, onReleaseInPlace };
+      beginDrag();
+    } else {
+      onReleaseInPlace();
+    }
   }, []);
 
   const renderItem = useCallback(
@@ -129,8 +138,10 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
   );
 
   function handleDragBegin(fromIndex: number): void {
-    setDrag({ rows, fromIndex });
-    onDragStart(rows, fromIndex);
+    if (valuesRef.current) {
+      setDrag({ rows, fromIndex, values: valuesRef.current });
+      onDragStart(rows, fromIndex);
+    }
   }
 
   function handleMove(toIndex: number, overlap: DragOverlap): void {
@@ -146,8 +157,8 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
     }
     // The library resets itself and the displaced cells only if the order changes, which a
     // refused drop or a move into the adjacent folder does not cause.
-    values?.activeIndexAnim.set(-1);
-    values?.touchTranslate.set(0);
+    drag.values.activeIndexAnim.set(-1);
+    drag.values.touchTranslate.set(0);
     if (from !== to) {
       drag.rows
         .slice(Math.min(from, to), Math.max(from, to) + 1)
@@ -190,15 +201,17 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
             progressBackgroundColor={colors.surface}
           />
         }
-        onAnimValInit={setValues}
+        onAnimValInit={values => {
+          valuesRef.current = values;
+        }}
         onDragBegin={handleDragBegin}
         onRelease={() => {
           gesture.current.isReleased = true;
         }}
         onDragEnd={handleDragEnd}
       />
-      {values && draggedRow && (
-        <LiftedRow values={values} onMove={handleMove} scrollToOffset={scrollToOffset}>
+      {drag && draggedRow && (
+        <LiftedRow values={drag.values} onMove={handleMove} scrollToOffset={scrollToOffset}>
           {renderLiftedRow(draggedRow)}
         </LiftedRow>
       )}

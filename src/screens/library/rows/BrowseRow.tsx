@@ -53,7 +53,7 @@ export function BrowseRow({ row, context, isDragged, startDrag }: BrowseRowProps
 
   function showMenu(): void {
     setIsMenuOpen(true);
-    openMenu(buttonRef.current, actions.menuItems, () => setIsMenuOpen(false));
+    openMenu(buttonRef.current, actions.listMenuItems(), () => setIsMenuOpen(false));
   }
 
   function handleLongPress(): void {
