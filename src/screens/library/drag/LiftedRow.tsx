@@ -28,7 +28,8 @@ export function LiftedRow({
   scrollToOffset,
   children,
 }: LiftedRowProps): ReactElement {
-  const { hoverAnim, hoverOffset, placeholderOffset, scrollOffset, spacerIndexAnim } = values;
+  const { hoverOffset, placeholderOffset, scrollOffset, spacerIndexAnim } = values;
+  const { autoScrollDistance, touchTranslate } = values;
   useAutoScroll(values, scrollToOffset);
 
   useAnimatedReaction(
@@ -36,7 +37,7 @@ export function LiftedRow({
       const distance = hoverOffset.value - placeholderOffset.value;
       const direction: DragOverlap = distance < 0 ? 'above' : 'below';
       return {
-        hasMoved: hasFingerMoved(hoverAnim.value),
+        hasMoved: hasFingerMoved(touchTranslate.value) || autoScrollDistance.value !== 0,
         toIndex: spacerIndexAnim.value,
         overlap: Math.abs(distance) > OVERLAP_THRESHOLD ? direction : ('none' as const),
       };
