@@ -3,6 +3,7 @@ import type { SendRequest } from './cookieTransport';
 
 const HOME_URL = 'https://notebook.google.com/';
 const ACCOUNTS_URL = 'https://accounts.google.com/ServiceLogin';
+const ABUSE_CHECK_URL = 'https://www.google.com/sorry/index?continue=x';
 const PAGE = String.raw`WIZ_global_data = {"FdrFJe":"-1","SNlM0e":"a\u003db:1","oPEP7c":"A@example.com"}`;
 
 /** A string is the body of a 200 response, and a number is a status. */
@@ -47,6 +48,8 @@ test.each([
   ['a sign-in page that has tokens', PAGE, 'signedOut'],
   ['a redirect to an identity provider', { location: 'https://sso.example.com/' }, 'signedOut'],
   ['a redirect loop', { location: HOME_URL }, 'signedOut'],
+  ['a refused request', 400, 'signedOut'],
+  ['a redirect to the abuse check', { location: ABUSE_CHECK_URL }, 'regionBlocked'],
   ['an outage', 503, 'serverError'],
   ['a rate limit', 429, 'rateLimited'],
 ])('classifies %s at the accounts host', async (_, accountsRoute, code) => {
@@ -55,6 +58,17 @@ test.each([
     [ACCOUNTS_URL]: accountsRoute,
   });
   await expect(fetchPageTokens(sendRequest)).rejects.toMatchObject({ code });
+});
+
+test.each([
+  ['HTTP 401', 401, 'signedOut'],
+  ['HTTP 403', 403, 'regionBlocked'],
+  ['a redirect to the abuse check', { location: ABUSE_CHECK_URL }, 'regionBlocked'],
+  ['a redirect to itself', { location: HOME_URL }, 'protocolChanged'],
+])('classifies %s at the app host', async (_, homeRoute, code) => {
+  await expect(fetchPageTokens(createSender({ [HOME_URL]: homeRoute }))).rejects.toMatchObject({
+    code,
+  });
 });
 
 test('a page without tokens is a protocol change if /login returns to the app', async () => {

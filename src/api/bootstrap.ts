@@ -16,7 +16,8 @@ export interface PageTokens {
 const LOGIN_URL = `${APP_ORIGIN}/login`;
 const PAGE_TIMEOUT_MS = 30_000;
 const MAX_REDIRECT_COUNT = 10;
-const UNAUTHORIZED_STATUSES = [401, 403];
+/** At the accounts host, any other status is an outage and says nothing about the session. */
+const SIGN_IN_PAGE_STATUSES = [200, 400, 401, 403];
 
 /** Returns the SHA-256 digest of the lower-case address, in hexadecimal. */
 export function hashAccountEmail(email: string): string {
@@ -50,6 +51,7 @@ async function followRedirects(
   startUrl: string,
 ): Promise<{ url: string; response: HttpResponse<string> }> {
   let url = startUrl;
+  let hasVisitedAccountsHost = false;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
     const response = await sendRequest({
       method: 'GET',
@@ -71,9 +73,13 @@ async function followRedirects(
       );
     }
     url = redirectUrl;
+    hasVisitedAccountsHost ||= isAccountsUrl(url);
   }
   // The two hosts redirect to each other while they disagree about the cookies.
-  throw new ProviderError('signedOut', `The page redirected over ${MAX_REDIRECT_COUNT} times`);
+  throw new ProviderError(
+    hasVisitedAccountsHost ? 'signedOut' : 'protocolChanged',
+    `The page redirected over ${MAX_REDIRECT_COUNT} times`,
+  );
 }
 
 async function fetchTokensAt(
@@ -81,12 +87,17 @@ async function fetchTokensAt(
   startUrl: string,
 ): Promise<PageTokens | null> {
   const { url, response } = await followRedirects(sendRequest, startUrl);
-  if (response.status !== 200 && !UNAUTHORIZED_STATUSES.includes(response.status)) {
-    throw createHttpStatusError(response, url, false);
-  }
+  const { status } = response;
   // The sign-in page has tokens of its own, so the host is checked before the body is read.
-  if (response.status !== 200 || isAccountsUrl(url)) {
+  if (isAccountsUrl(url) ? SIGN_IN_PAGE_STATUSES.includes(status) : status === 401) {
     throw new ProviderError('signedOut', 'The page requires sign-in');
+  }
+  // The home page is served without a session too, so HTTP 403 refuses the network, not the cookies.
+  if (status === 403) {
+    throw new ProviderError('regionBlocked', 'The page returned HTTP 403');
+  }
+  if (status !== 200) {
+    throw createHttpStatusError(response, url, false);
   }
   return parsePageTokens(response.body);
 }

@@ -1,7 +1,7 @@
 import { URL } from 'whatwg-url-minimum';
 import { HttpError, type HttpResponse } from '../platform/httpClient';
 import { ProviderError } from './providerError';
-import { isCookieMismatchUrl, isRegionBlockUrl } from './providerUrls';
+import { isAbuseCheckUrl, isCookieMismatchUrl, isRegionBlockUrl } from './providerUrls';
 
 /**
  * The provider refused the request's credentials, so nothing was committed and the request can be
@@ -24,8 +24,8 @@ export function getRedirectUrl(response: HttpResponse<string>, requestUrl: strin
 
 /** Returns the error that a redirect to `url` means for any request, if there is one. */
 export function getBlockingRedirectError(url: string): ProviderError | null {
-  if (isRegionBlockUrl(url)) {
-    return new ProviderError('regionBlocked', 'The provider redirected to its marketing site');
+  if (isRegionBlockUrl(url) || isAbuseCheckUrl(url)) {
+    return new ProviderError('regionBlocked', 'The provider blocks this region or network');
   }
   if (isCookieMismatchUrl(url)) {
     return new ProviderError('signedOut', 'The provider redirected to /CookieMismatch');

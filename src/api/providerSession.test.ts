@@ -126,6 +126,7 @@ describe('recovery', () => {
     ['dropRequest', 'network'],
     ['http500', 'serverError'],
     ['regionBlock', 'regionBlocked'],
+    ['http403', 'regionBlocked'],
   ] as const)('%s in its bootstrap keeps the session', async (fault, code) => {
     const { client, fakeProvider } = await createSignedInAccount();
     fakeProvider.sessions.expireTokens();

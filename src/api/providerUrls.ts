@@ -33,6 +33,11 @@ export function isRegionBlockUrl(url: string): boolean {
   return MARKETING_HOSTS.includes(URL.parse(url)?.hostname ?? '');
 }
 
+/** Google's CAPTCHA for "unusual traffic" from a network. Only a web view can pass it. */
+export function isAbuseCheckUrl(url: string): boolean {
+  return url.startsWith('https://www.google.com/sorry/');
+}
+
 export function isCookieMismatchUrl(url: string): boolean {
   return isAccountsUrl(url) && new URL(url).pathname === '/CookieMismatch';
 }
