@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createStorage } from '../storage/recordStore';
-import { createBilling, STORE_TIMEOUT_MS } from './createBilling';
+import { createBilling, FREE_ENTITLEMENT, STORE_TIMEOUT_MS } from './createBilling';
 import { PLAN_LIMITS } from './planLimits';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -62,7 +62,7 @@ describe('a purchase', () => {
     await expect(billing.purchase('yearly')).rejects.toMatchObject({ code: 'unavailable' });
   });
 
-  test('is not undone by an older answer of the store', async () => {
+  test('is not undone by an older response of the store', async () => {
     const { billing, services, getTier } = await launchBilling();
     const staleEntitlement = billing.store.getState();
     let resolveRequest;
@@ -106,6 +106,19 @@ describe('the entitlement', () => {
     await billing.purchase('yearly');
     await services.billingService.setPlan('yearly');
     await services.clock.advanceTime(8 * DAY_MS);
+    expect(getTier()).toBe('pro');
+  });
+
+  test('follows the later of two overlapping requests', async () => {
+    const { billing, services, getTier } = await launchBilling();
+    const resolvers = [];
+    services.billingService.currentEntitlement = () =>
+      new Promise(resolve => resolvers.push(resolve));
+    const refreshes = [billing.refresh(), billing.refresh()];
+    resolvers[0](FREE_ENTITLEMENT);
+    await refreshes[0];
+    resolvers[1]({ ...FREE_ENTITLEMENT, tier: 'pro' });
+    await refreshes[1];
     expect(getTier()).toBe('pro');
   });
 

@@ -38,7 +38,7 @@ export interface Billing {
   store: StoreApi<Entitlement>;
   /** Reads the cached entitlement, then keeps it current in the background. */
   load(): Promise<void>;
-  /** Asks the store again. A failure keeps the cached entitlement. */
+  /** Requests the entitlement again. A failure keeps the cached entitlement. */
   refresh(): Promise<void>;
   getPlanLimits(): PlanLimits;
   getOffers(): Promise<Offer[]>;
@@ -61,7 +61,8 @@ export function createBilling({ services, records }: BillingOptions): Billing {
   const store = createStore(() => FREE_ENTITLEMENT);
   let cancelExpiryTimer: CancelTimer | undefined;
   let runningPurchase: Promise<void> | null = null;
-  let answerCount = 0;
+  /** Increases when a refresh starts and when an entitlement is saved. */
+  let revision = 0;
 
   function isActive({ tier, expiresAt }: Entitlement): boolean {
     return tier === 'pro' && (expiresAt === null || expiresAt > clock.getTime());
@@ -77,8 +78,8 @@ export function createBilling({ services, records }: BillingOptions): Billing {
     }
   }
 
-  async function storeAnswer(entitlement: Entitlement): Promise<void> {
-    answerCount += 1;
+  async function saveEntitlement(entitlement: Entitlement): Promise<void> {
+    revision += 1;
     applyEntitlement(entitlement);
     // The record store reports a failed write, and the store still has the purchase.
     await records.writeRecords({ [ENTITLEMENT_KEY]: entitlement }).catch(() => undefined);
@@ -106,13 +107,14 @@ export function createBilling({ services, records }: BillingOptions): Billing {
 
   async function refresh(): Promise<void> {
     applyEntitlement(store.getState());
-    const answerCountAtStart = answerCount;
+    revision += 1;
+    const revisionAtStart = revision;
     const entitlement = await requestWithTimeout(service => service.currentEntitlement()).catch(
       () => null,
     );
-    // An answer from before a purchase must not undo it.
-    if (entitlement !== null && answerCount === answerCountAtStart) {
-      await storeAnswer(entitlement);
+    // A response must not undo a purchase, a restore or a refresh that came after its request.
+    if (entitlement !== null && revision === revisionAtStart) {
+      await saveEntitlement(entitlement);
     }
   }
 
@@ -124,7 +126,7 @@ export function createBilling({ services, records }: BillingOptions): Billing {
     if (!isActive(entitlement)) {
       throw new BillingError('failed');
     }
-    await storeAnswer(entitlement);
+    await saveEntitlement(entitlement);
     await requestRatingIfAllowed({ clock, records, storeReview });
   }
 
@@ -153,7 +155,7 @@ export function createBilling({ services, records }: BillingOptions): Billing {
 
     async restore() {
       const entitlement = await requestWithTimeout(service => service.restore());
-      await storeAnswer(entitlement);
+      await saveEntitlement(entitlement);
       return isActive(entitlement);
     },
   };
