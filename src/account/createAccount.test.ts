@@ -67,6 +67,47 @@ describe('load', () => {
   });
 });
 
+describe('a keychain that cannot be read at launch', () => {
+  async function launchWithLockedKeychain() {
+    const { services } = await createSignedInAccount();
+    const readSecret = jest.spyOn(services.secureStore, 'readSecret');
+    readSecret.mockRejectedValue(new Error('Locked'));
+    const { account } = await loadAccount(services);
+    readSecret.mockRestore();
+    return { services, account };
+  }
+
+  async function returnToForeground({ appLifecycle }) {
+    appLifecycle.setForeground(true);
+    await flushPromises();
+  }
+
+  test('is read again after a single failure', async () => {
+    const { services } = await createSignedInAccount();
+    jest.spyOn(services.secureStore, 'readSecret').mockRejectedValueOnce(new Error('Busy'));
+    expect((await loadAccount(services)).account.store.getState().status).toBe('signedIn');
+  });
+
+  test('offers a new sign-in', async () => {
+    const { account } = await launchWithLockedKeychain();
+    expect(account.store.getState().status).toBe('expired');
+  });
+
+  test('restores the session at the next return to the foreground', async () => {
+    const { services, account } = await launchWithLockedKeychain();
+    await returnToForeground(services);
+    expect(await account.getProviderClient(FIRST_HASH).listNotebooks()).toHaveLength(1);
+  });
+
+  test('does not affect a later sign-in', async () => {
+    const { services, account } = await launchWithLockedKeychain();
+    await signIn(services, account, 'second');
+    const signedInState = account.store.getState();
+    await returnToForeground(services);
+    expect(account.store.getState()).toBe(signedInState);
+  });
+});
+
 describe('completeSignIn', () => {
   test('leaves the cookies only in the keychain', async () => {
     const { services } = await createSignedInAccount();
@@ -102,6 +143,13 @@ describe('completeSignIn', () => {
     await expect(account.completeSignIn({ signal: AbortSignal.abort() })).rejects.toMatchObject({
       code: 'cancelled',
     });
+    expect(services.secureStore.secret).toBeNull();
+  });
+
+  test('leaves no cookie in the keychain if the account record cannot be written', async () => {
+    const { services, account } = await createNewInstall();
+    services.keyValueStore.shouldFailWrites = true;
+    await expect(signIn(services, account, 'first')).rejects.toThrow();
     expect(services.secureStore.secret).toBeNull();
   });
 

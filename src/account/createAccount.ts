@@ -8,8 +8,8 @@ import {
   type AuthenticatedCall,
   type ProviderSession,
 } from '../api/providerSession';
-import type { CallOptions, ProviderClient } from '../api/providerTypes';
-import { verifySignIn } from '../api/verifySignIn';
+import type { ProviderClient } from '../api/providerTypes';
+import { verifySignIn, type SignInOptions } from '../api/verifySignIn';
 import { createSerialExecutor } from '../platform/createSerialExecutor';
 import type { Services } from '../platform/services';
 import type { RecordStore } from '../storage/recordStore';
@@ -39,14 +39,17 @@ export interface Account {
    * Moves the web view's session to the keychain. Resolves to `false` if the web view has none
    * yet, and rejects if the provider does not accept it or it cannot be stored.
    */
-  completeSignIn(options?: CallOptions): Promise<boolean>;
+  completeSignIn(options?: SignInOptions): Promise<boolean>;
   /** Call before showing the sign-in page and after leaving it. */
   clearWebCookies(): Promise<void>;
   signOut(): Promise<void>;
 }
 
 export interface AccountOptions {
-  services: Pick<Services, 'clock' | 'httpClient' | 'secureStore' | 'webCookieStore'>;
+  services: Pick<
+    Services,
+    'appLifecycle' | 'clock' | 'httpClient' | 'secureStore' | 'webCookieStore'
+  >;
   records: RecordStore;
 }
 
@@ -60,7 +63,7 @@ const accountRecordSchema = z.object({
 function ignoreError(): void {}
 
 export function createAccount({ services, records }: AccountOptions): Account {
-  const { clock, httpClient, secureStore, webCookieStore } = services;
+  const { appLifecycle, clock, httpClient, secureStore, webCookieStore } = services;
   const keychain = createSessionKeychain(secureStore);
   const runTransition = createSerialExecutor();
   const runWebCookieTask = createSerialExecutor();
@@ -71,6 +74,8 @@ export function createAccount({ services, records }: AccountOptions): Account {
     isFirstRun: true,
   }));
   let activeSession: ProviderSession | null = null;
+  /** The keychain was unavailable at launch, and may still hold a valid session. */
+  let isSessionUnread = false;
 
   function clearWebCookies(): Promise<void> {
     return runWebCookieTask(() => webCookieStore.clearCookies());
@@ -79,6 +84,7 @@ export function createAccount({ services, records }: AccountOptions): Account {
   function closeSession(): void {
     activeSession?.close();
     activeSession = null;
+    isSessionUnread = false;
   }
 
   async function endSession(status: 'signedOut' | 'expired'): Promise<void> {
@@ -97,6 +103,7 @@ export function createAccount({ services, records }: AccountOptions): Account {
 
   function startSession(storedSession: StoredSession, tokens: PageTokens | null): void {
     const { obtainedAt, ...credentials } = storedSession;
+    closeSession();
     activeSession = createProviderSession({
       httpClient,
       clock,
@@ -118,6 +125,25 @@ export function createAccount({ services, records }: AccountOptions): Account {
     });
   }
 
+  async function restoreSession(): Promise<void> {
+    try {
+      const storedSession = await keychain.readSession();
+      isSessionUnread = false;
+      if (storedSession?.accountEmailHash === store.getState().accountEmailHash) {
+        startSession(storedSession, null);
+      }
+    } catch {
+      // Sign-in is offered meanwhile, because the system may have invalidated the secret's key.
+      isSessionUnread = true;
+    }
+  }
+
+  async function restoreUnreadSession(): Promise<void> {
+    if (isSessionUnread && appLifecycle.isForeground()) {
+      await restoreSession();
+    }
+  }
+
   async function load(): Promise<void> {
     // A kill during sign-in leaves cookies in the web view. The launch does not wait for this.
     clearWebCookies().catch(ignoreError);
@@ -128,16 +154,15 @@ export function createAccount({ services, records }: AccountOptions): Account {
       store.setState({ ...record, isFirstRun: record === null });
       return;
     }
-    const storedSession = await keychain.readSession();
-    if (storedSession?.accountEmailHash === record.accountEmailHash) {
-      startSession(storedSession, null);
-    } else {
-      store.setState({ ...record, status: 'expired', isFirstRun: false });
+    store.setState({ ...record, status: 'expired', isFirstRun: false });
+    await restoreSession();
+    if (isSessionUnread) {
+      appLifecycle.subscribe(() => void runTransition(restoreUnreadSession));
     }
   }
 
-  async function completeSignIn(options?: CallOptions): Promise<boolean> {
-    const signIn = await verifySignIn(webCookieStore, httpClient, options?.signal);
+  async function completeSignIn(options?: SignInOptions): Promise<boolean> {
+    const signIn = await verifySignIn(webCookieStore, httpClient, options);
     if (signIn === null) {
       return false;
     }
@@ -155,7 +180,12 @@ export function createAccount({ services, records }: AccountOptions): Account {
     }
     await clearWebCookies();
     await keychain.writeSession(storedSession);
-    await records.writeRecords({ [ACCOUNT_KEY]: { status: 'signedIn', accountEmailHash } });
+    try {
+      await records.writeRecords({ [ACCOUNT_KEY]: { status: 'signedIn', accountEmailHash } });
+    } catch (error) {
+      await keychain.clearSession();
+      throw error;
+    }
     startSession(storedSession, tokens);
     return true;
   }

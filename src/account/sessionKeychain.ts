@@ -9,7 +9,7 @@ export interface StoredSession extends SessionCredentials {
 
 /** Operations run in call order, so a queued write cannot restore a cleared session. */
 export interface SessionKeychain {
-  /** Returns `null` if there is no readable session. */
+  /** Resolves to `null` if there is no valid session. Rejects if the keychain is unavailable. */
   readSession(): Promise<StoredSession | null>;
   writeSession(session: StoredSession): Promise<void>;
   clearSession(): Promise<void>;
@@ -23,17 +23,22 @@ const storedSessionSchema = z.object({
   rotationAttemptedAt: z.number(),
 });
 
+function parseSession(secret: string): StoredSession | null {
+  try {
+    return storedSessionSchema.parse(JSON.parse(secret));
+  } catch {
+    return null;
+  }
+}
+
 export function createSessionKeychain(secureStore: SecureStore): SessionKeychain {
   const runSerially = createSerialExecutor();
   return {
     async readSession() {
-      try {
-        const secret = await runSerially(() => secureStore.readSecret());
-        return secret === null ? null : storedSessionSchema.parse(JSON.parse(secret));
-      } catch {
-        // The system can invalidate the key that encrypts the secret. A new sign-in replaces it.
-        return null;
-      }
+      const readSecret = (): Promise<string | null> => secureStore.readSecret();
+      // Android's keystore can fail one operation while it is busy.
+      const secret = await runSerially(() => readSecret().catch(readSecret));
+      return secret === null ? null : parseSession(secret);
     },
     writeSession: session => runSerially(() => secureStore.writeSecret(JSON.stringify(session))),
     clearSession: () => runSerially(() => secureStore.clearSecret()),

@@ -2,12 +2,18 @@ import type { WebCookieStore } from '../platform/deviceServices';
 import type { HttpClient } from '../platform/httpClient';
 import { fetchPageTokens, type PageTokens } from './bootstrap';
 import { createCookieTransport } from './cookieTransport';
+import type { CallOptions } from './providerTypes';
 import { ACCOUNTS_ORIGIN, PROVIDER_HOME_URL } from './providerUrls';
 import { hasRequiredCookies, type CookieSet, type SessionCookies } from './sessionCookies';
 
 export interface VerifiedSignIn {
   cookies: SessionCookies;
   tokens: PageTokens;
+}
+
+export interface SignInOptions extends CallOptions {
+  /** Called when the session's cookies have been read. The web view must then be unmounted. */
+  onCookiesRead?: () => void;
 }
 
 async function readCookieSet(webCookieStore: WebCookieStore, url: string): Promise<CookieSet> {
@@ -22,7 +28,7 @@ async function readCookieSet(webCookieStore: WebCookieStore, url: string): Promi
 export async function verifySignIn(
   webCookieStore: WebCookieStore,
   httpClient: HttpClient,
-  signal?: AbortSignal,
+  { signal, onCookiesRead }: SignInOptions = {},
 ): Promise<VerifiedSignIn | null> {
   let cookies: SessionCookies = {
     app: await readCookieSet(webCookieStore, PROVIDER_HOME_URL),
@@ -31,6 +37,7 @@ export async function verifySignIn(
   if (!hasRequiredCookies(cookies)) {
     return null;
   }
+  onCookiesRead?.();
   const sendRequest = createCookieTransport(httpClient, {
     getCookies: () => cookies,
     setCookies: mergedCookies => {

@@ -50,12 +50,7 @@ const FooterText = styled(AppText)`
   flex-shrink: 1;
 `;
 
-const Cover = styled.View`
-  position: absolute;
-  top: 0px;
-  right: 0px;
-  bottom: 0px;
-  left: 0px;
+const Center = styled(Fill)`
   align-items: center;
   justify-content: center;
   gap: 12px;
@@ -63,17 +58,17 @@ const Cover = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-function VerificationCover(): ReactElement {
+function VerificationStatus(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   useAnnouncement(t('signIn.page.verifying'));
   return (
-    <Cover>
+    <Center>
       <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       <AppText variant="callout" color="textSubtle" align="center">
         {t('signIn.page.verifying')}
       </AppText>
-    </Cover>
+    </Center>
   );
 }
 
@@ -86,7 +81,6 @@ export function SignInPage({ title, subtitle, onFailure }: SignInPageProps): Rea
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isCompact = isKeyboardVisible || height < MIN_HEIGHT_FOR_TEXT;
-  const isVerifying = page.phase === 'verifying';
   const cancelSignIn = (): void => onFailure('cancelled');
   useBackHandler(true, cancelSignIn);
 
@@ -118,16 +112,16 @@ export function SignInPage({ title, subtitle, onFailure }: SignInPageProps): Rea
           canReload={page.phase === 'browsing'}
           onReload={page.reloadPage}
         >
-          <Fill aria-hidden={isVerifying}>
-            {page.phase !== 'clearing' && (
+          <Fill>
+            {page.phase === 'browsing' && (
               <WebPage
                 key={page.webPageKey}
                 accessibilityLabel={t('signIn.page.label')}
                 {...page.webPageProps}
               />
             )}
+            {page.phase === 'verifying' && <VerificationStatus />}
           </Fill>
-          {isVerifying && <VerificationCover />}
         </BrowserFrame>
         {!isCompact && (
           <Footer $gap={6}>

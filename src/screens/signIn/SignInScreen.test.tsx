@@ -59,6 +59,14 @@ describe('the page', () => {
     expect(screen.getByRole('tab', { name: 'Library' })).toBeOnTheScreen();
   });
 
+  test('closes as soon as its cookies are read, so that it cannot rotate them', async () => {
+    const { services } = await renderFirstRun();
+    storeWebSession(services);
+    services.fakeProvider.queueFault({ fault: 'hang', operations: ['bootstrap'] });
+    await emitPageEvent(services, 'loadEnd', PROVIDER_HOME_URL);
+    expect(screen.queryByLabelText(PAGE_LABEL, { includeHiddenElements: true })).toBeNull();
+  });
+
   test('stays open during an outage', async () => {
     const { services } = await renderFirstRun();
     await setOnline(services, false);

@@ -11,7 +11,10 @@ import type { WebPageProps } from '../../components/platformComponents';
 import { useRuntime } from '../../context/RuntimeContext';
 
 interface SignInPageState {
-  /** `clearing`: the web view must not load yet, because it may hold old cookies. */
+  /**
+   * The web view is mounted only while `browsing`. Before that it may hold old cookies, and after
+   * that its page could rotate the cookies that were read.
+   */
   phase: 'clearing' | 'browsing' | 'verifying';
   host: string;
   /** 0 to 1, or `null` when no page is loading. */
@@ -48,11 +51,13 @@ export function useSignInPage(onFailure: (failure: SignInFailure) => void): Sign
   async function verifySignIn(): Promise<void> {
     const controller = new AbortController();
     verificationRef.current = controller;
-    setPhase('verifying');
     try {
-      if (!(await account.completeSignIn({ signal: controller.signal }))) {
+      const isSignedIn = await account.completeSignIn({
+        signal: controller.signal,
+        onCookiesRead: () => setPhase('verifying'),
+      });
+      if (!isSignedIn) {
         verificationRef.current = null;
-        setPhase('browsing');
       }
     } catch (error) {
       if (!controller.signal.aborted) {
@@ -61,7 +66,7 @@ export function useSignInPage(onFailure: (failure: SignInFailure) => void): Sign
     }
   }
 
-  /** Once verification has started, the covered web view no longer decides the result. */
+  /** Once verification has started, the web view no longer decides the result. */
   function reportPageFailure(failure: SignInFailure | null): void {
     if (failure !== null && verificationRef.current === null) {
       onFailure(failure);
