@@ -14,10 +14,10 @@ const Anchor = styled.View`
   pointer-events: box-none;
 `;
 
-/** Hides the list from the middle of the capsule down, so that no text shows below it. */
+/** Hides the list behind the bar, so that no text shows beside or below the capsule. */
 const Mask = styled.View`
   position: absolute;
-  top: 50%;
+  top: 0px;
   right: 0px;
   left: 0px;
   background-color: ${({ theme }) => theme.colors.background};

@@ -429,7 +429,7 @@ export const es: Translation = {
     },
   },
   queue: {
-    title: 'Cola de importación',
+    title: 'Importaciones',
     importFiles: 'Importar archivos',
     retryAllFailed: 'Reintentar las fallidas',
     cancelAll: 'Cancelar todo',
@@ -736,7 +736,7 @@ export const es: Translation = {
       trial: 'Prueba',
     },
     importing: 'Importación',
-    defaultNotebook: 'Cuaderno por defecto',
+    defaultNotebook: 'Cuaderno habitual',
     lastUsed: 'Último usado',
     split: {
       title: 'Dividir a los',
