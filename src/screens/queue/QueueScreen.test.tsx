@@ -33,6 +33,15 @@ test('offline, the banner counts the waiting sources', async () => {
   expect(screen.getByText('2 sources will send when you reconnect.')).toBeOnTheScreen();
 });
 
+test('signed out, the banner says what the waiting sources need', async () => {
+  const { workspace, setOnline, sendText } = await renderQueue();
+  await setOnline(false);
+  await sendText('Note');
+  const conditions = { isOnline: true, isSignedIn: false, isHoldingLargeFiles: false };
+  act(() => workspace.queue.store.setState({ conditions }));
+  expect(screen.getByText('1 source will send after you sign in.')).toBeOnTheScreen();
+});
+
 test('a retry counts down', async () => {
   const { services, sendText } = await renderQueue();
   services.fakeProvider.queueFault('unreachable');

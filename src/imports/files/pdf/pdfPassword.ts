@@ -34,7 +34,10 @@ export async function assertOpensWithoutPassword(
   const bytes = latin1fromString(`%PDF-1.7\n${encryptionObject}\ntrailer\n${trailer}\n`);
   try {
     await PDFDocument.load(bytes, { password: '', updateMetadata: false });
-  } catch {
-    throw new FileError('passwordProtected', 'The PDF does not open with the empty password');
+  } catch (error) {
+    // Any other error means encryption that the library cannot read, and the provider might.
+    if (error instanceof Error && /password/i.test(error.message)) {
+      throw new FileError('passwordProtected', 'The PDF does not open with the empty password');
+    }
   }
 }

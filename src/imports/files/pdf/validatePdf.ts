@@ -6,7 +6,8 @@ const MAX_HEADER_OFFSET = 1024;
 
 /** Returns the text from the first dictionary in `section` to the end of its trailer. */
 function extractTrailer(section: string): string {
-  return /<<.*?>>(?=\s*(?:stream|startxref))/s.exec(section)?.[0] ?? '';
+  const endIndex = section.search(/>>\s*(?:stream|startxref)/);
+  return endIndex === -1 ? '' : section.slice(section.indexOf('<<'), endIndex + '>>'.length);
 }
 
 /** Returns the source text of the trailer dictionary that has an Encrypt entry, if there is one. */
