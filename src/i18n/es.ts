@@ -485,7 +485,7 @@ export const es: Translation = {
       retry: 'Reintentar',
       cancel: 'Cancelar',
       delete: 'Eliminar copia local',
-      move: 'Elegir otro cuaderno',
+      move: 'Mover a…',
       resend: 'Reenviar',
       sendAsLink: 'Enviar como enlace',
       openNotebook: 'Abrir cuaderno',
@@ -533,15 +533,16 @@ export const es: Translation = {
       notebookFull: {
         title: 'Este cuaderno está lleno',
         advice:
-          'Elige otro cuaderno, o quita algunas fuentes y reinténtalo. Cada parte cuenta como una fuente.',
+          'Mueve esto a otro cuaderno, o quita algunas fuentes y reinténtalo. Cada parte cuenta como una fuente.',
       },
       notebookNotFound: {
         title: 'Este cuaderno ya no existe',
-        advice: 'Se eliminó o ya no se comparte contigo. Elige otro cuaderno.',
+        advice: 'Se eliminó o ya no se comparte contigo. Mueve esto a otro cuaderno.',
       },
       notebookReadOnly: {
         title: 'Este cuaderno es de solo lectura',
-        advice: 'Elige otro cuaderno, o pide permiso de edición a su propietario y reinténtalo.',
+        advice:
+          'Mueve esto a otro cuaderno, o pide permiso de edición a su propietario y reinténtalo.',
       },
       rejected: {
         title: 'Gemini Notebook rechazó esta fuente',
@@ -895,6 +896,7 @@ export const es: Translation = {
       current: '{{step}}, paso actual',
       pending: '{{step}}, sin empezar',
       failed: '{{step}}, con error',
+      paused: '{{step}}, requiere tu decisión',
       cancelled: '{{step}}, cancelado',
     },
     splitAtCharacters: 'Dividida a los {{limit, number}} caracteres',

@@ -468,7 +468,7 @@ export const ja: TranslationWithoutSingulars = {
       retry: '再試行',
       cancel: 'キャンセル',
       delete: '端末から削除',
-      move: '別のノートブックを選択',
+      move: '移動…',
       resend: '再送信',
       sendAsLink: 'リンクとして送信',
       openNotebook: 'ノートブックを開く',
@@ -516,15 +516,15 @@ export const ja: TranslationWithoutSingulars = {
       notebookFull: {
         title: 'このノートブックは上限に達しています',
         advice:
-          '別のノートブックを選ぶか、ソースを減らして再試行してください。各パートが1件と数えられます。',
+          '別のノートブックに移動するか、ソースを減らして再試行してください。各パートが1件と数えられます。',
       },
       notebookNotFound: {
         title: 'このノートブックはもう存在しません',
-        advice: '削除されたか、共有が解除されました。別のノートブックを選択してください。',
+        advice: '削除されたか、共有が解除されました。別のノートブックに移動してください。',
       },
       notebookReadOnly: {
         title: 'このノートブックは閲覧専用です',
-        advice: '別のノートブックを選ぶか、オーナーに編集権限を依頼して再試行してください。',
+        advice: '別のノートブックに移動するか、オーナーに編集権限を依頼して再試行してください。',
       },
       rejected: {
         title: 'Gemini Notebookがこのソースを拒否しました',
@@ -870,6 +870,7 @@ export const ja: TranslationWithoutSingulars = {
       current: '{{step}}、現在のステップ',
       pending: '{{step}}、未開始',
       failed: '{{step}}、失敗',
+      paused: '{{step}}、確認が必要',
       cancelled: '{{step}}、キャンセル済み',
     },
     splitAtCharacters: '{{limit, number}}文字で分割',

@@ -457,7 +457,7 @@ export const zh: TranslationWithoutSingulars = {
       retry: '重试',
       cancel: '取消',
       delete: '删除本地副本',
-      move: '选择其他笔记本',
+      move: '移至…',
       resend: '重新发送',
       sendAsLink: '作为链接发送',
       openNotebook: '打开笔记本',
@@ -503,15 +503,15 @@ export const zh: TranslationWithoutSingulars = {
       },
       notebookFull: {
         title: '此笔记本已满',
-        advice: '请选择其他笔记本，或移除一些来源后重试。每个部分各占一个名额。',
+        advice: '请移至其他笔记本，或移除一些来源后重试。每个部分各占一个名额。',
       },
       notebookNotFound: {
         title: '此笔记本已不存在',
-        advice: '它已被删除，或不再与你共享。请选择其他笔记本。',
+        advice: '它已被删除，或不再与你共享。请移至其他笔记本。',
       },
       notebookReadOnly: {
         title: '此笔记本仅可查看',
-        advice: '请选择其他笔记本，或向所有者申请编辑权限后重试。',
+        advice: '请移至其他笔记本，或向所有者申请编辑权限后重试。',
       },
       rejected: {
         title: 'Gemini Notebook 拒绝了此来源',
@@ -842,6 +842,7 @@ export const zh: TranslationWithoutSingulars = {
       current: '{{step}}，当前步骤',
       pending: '{{step}}，未开始',
       failed: '{{step}}，失败',
+      paused: '{{step}}，需要你决定',
       cancelled: '{{step}}，已取消',
     },
     splitAtCharacters: '按 {{limit, number}} 个字符拆分',

@@ -146,7 +146,7 @@ test('a job for a full notebook moves to another', async ({ page, provider }) =>
   await sendText(page, 'Projection notes', 'Defense prep');
   await waitUntilJobShows(page, 'Projection notes', 'This notebook is full');
 
-  await getButton(page, 'Choose another notebook').click();
+  await getButton(page, 'Move to…').click();
   await pickNotebook(page, NOTEBOOK);
   await waitUntilJobShows(page, 'Projection notes', 'Done');
   expect(listAddedSources(provider)).toMatchObject([{ text: 'Projection notes' }]);

@@ -55,7 +55,7 @@ export const queue = {
     retry: 'Retry',
     cancel: 'Cancel',
     delete: 'Delete local copy',
-    move: 'Choose another notebook',
+    move: 'Move to…',
     resend: 'Re-send',
     sendAsLink: 'Send as link',
     openNotebook: 'Open notebook',
@@ -102,15 +102,16 @@ export const queue = {
     },
     notebookFull: {
       title: 'This notebook is full',
-      advice: 'Choose another notebook, or remove some sources and retry. Each part takes a slot.',
+      advice:
+        'Move this to another notebook, or remove some sources and retry. Each part takes a slot.',
     },
     notebookNotFound: {
       title: 'This notebook no longer exists',
-      advice: 'It was deleted, or is no longer shared with you. Choose another notebook.',
+      advice: 'It was deleted, or is no longer shared with you. Move this to another notebook.',
     },
     notebookReadOnly: {
       title: 'This notebook is view-only',
-      advice: 'Choose another notebook, or ask its owner for edit access and retry.',
+      advice: 'Move this to another notebook, or ask its owner for edit access and retry.',
     },
     rejected: {
       title: 'Gemini Notebook refused this source',

@@ -15,6 +15,7 @@ export const sourceDetail = {
     current: '{{step}}, current step',
     pending: '{{step}}, not started',
     failed: '{{step}}, failed',
+    paused: '{{step}}, needs your decision',
     cancelled: '{{step}}, cancelled',
   },
   splitAtCharacters: 'Split at {{limit, number}} characters',

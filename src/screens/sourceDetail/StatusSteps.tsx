@@ -16,6 +16,7 @@ const APPEARANCES: Record<StepStatus, { color: ColorName; icon?: IconName }> = {
   current: { color: 'accent' },
   pending: { color: 'borderStrong' },
   failed: { color: 'error', icon: 'alert' },
+  paused: { color: 'warning', icon: 'alert' },
   cancelled: { color: 'textSubtle', icon: 'close' },
 };
 

@@ -1,9 +1,9 @@
 import type { Job } from '../../imports/queue/job';
 import { countArrivedChunks } from '../../imports/queue/jobRules';
-import { isSplitExpected } from '../shared/jobs/jobPresentation';
+import { getFailureTone, isSplitExpected } from '../shared/jobs/jobPresentation';
 
 export type StepName = 'queued' | 'preparing' | 'splitting' | 'uploading' | 'done';
-export type StepStatus = 'completed' | 'current' | 'pending' | 'failed' | 'cancelled';
+export type StepStatus = 'completed' | 'current' | 'pending' | 'failed' | 'paused' | 'cancelled';
 
 export interface Step {
   name: StepName;
@@ -30,7 +30,10 @@ function getCurrentStepName(job: Job): StepName {
   }
 }
 
-function getCurrentStepStatus({ state }: Job): StepStatus {
+function getCurrentStepStatus({ state, errorCode }: Job): StepStatus {
+  if (state === 'failed' && errorCode !== null && getFailureTone(errorCode) === 'warning') {
+    return 'paused';
+  }
   if (state === 'failed' || state === 'cancelled') {
     return state;
   }
