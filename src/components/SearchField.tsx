@@ -4,8 +4,8 @@ import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from '
 import styled from 'styled-components/native';
 import { layout, radii } from '../theme/tokens';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './layout';
-import { Touchable } from './Touchable';
 import { useTextInputTheme } from './useTextInputTheme';
 
 interface SearchFieldProps {
@@ -22,14 +22,6 @@ const Container = styled(Row)`
   padding-left: 14px;
   border-radius: ${radii.pill}px;
   background-color: ${({ theme }) => theme.colors.controlFill};
-`;
-
-const ClearButton = styled(Touchable)`
-  align-items: center;
-  justify-content: center;
-  width: ${layout.minTargetSize}px;
-  height: ${layout.minTargetSize}px;
-  border-radius: ${radii.pill}px;
 `;
 
 export function SearchField({
@@ -52,9 +44,12 @@ export function SearchField({
         enterKeyHint="search"
       />
       {inputProps.value !== '' && (
-        <ClearButton aria-label={t('common.clearText')} onPress={() => inputProps.onChangeText('')}>
-          <Icon name="close-circle" size={18} color="textSubtle" />
-        </ClearButton>
+        <IconButton
+          icon="close-circle"
+          iconSize={18}
+          label={t('common.clearText')}
+          onPress={() => inputProps.onChangeText('')}
+        />
       )}
     </Container>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Column, Row, Separator } from '../../components/layout';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Attachment } from '../../imports/drafts/draft';
@@ -12,7 +13,7 @@ import { formatLink } from '../../imports/drafts/links';
 import { resolveFileFormat } from '../../imports/files/fileFormats';
 import { radii } from '../../theme/tokens';
 import { InlineAction } from './InlineAction';
-import { IconButton, ItemRow, ItemSummary } from './ItemRow';
+import { ItemRow, ItemSummary } from './ItemRow';
 
 const COLLAPSED_ROW_COUNT = 3;
 const ROW_TEXT_INSET = 58;

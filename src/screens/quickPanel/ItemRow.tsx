@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
 import { Fill, Row } from '../../components/layout';
 import { Tile } from '../../components/Tile';
-import { Touchable } from '../../components/Touchable';
-import { layout, radii } from '../../theme/tokens';
 
 interface ItemSummaryProps {
   icon: IconName;
@@ -38,28 +36,6 @@ export function ItemSummary({ icon, title, detail, hasError }: ItemSummaryProps)
         )}
       </Fill>
     </>
-  );
-}
-
-const RoundTarget = styled(Touchable)`
-  align-items: center;
-  justify-content: center;
-  width: ${layout.minTargetSize}px;
-  height: ${layout.minTargetSize}px;
-  border-radius: ${radii.pill}px;
-`;
-
-interface IconButtonProps {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}
-
-export function IconButton({ icon, label, onPress }: IconButtonProps): ReactElement {
-  return (
-    <RoundTarget aria-label={label} onPress={onPress}>
-      <Icon name={icon} color="textSubtle" />
-    </RoundTarget>
   );
 }
 

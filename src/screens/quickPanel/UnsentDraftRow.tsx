@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import type { IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { useWorkspace } from '../../context/RuntimeContext';
@@ -13,7 +14,7 @@ import { countSources, getDraftSources } from '../../imports/drafts/draftSources
 import { formatLink } from '../../imports/drafts/links';
 import { findNotebook } from '../../library/layout';
 import { layout } from '../../theme/tokens';
-import { IconButton, ItemSummary } from './ItemRow';
+import { ItemSummary } from './ItemRow';
 
 interface UnsentDraftRowProps {
   draft: Draft;

@@ -2,14 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Fill, Separator } from '../../../components/layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Tile } from '../../../components/Tile';
-import { Touchable } from '../../../components/Touchable';
 import type { Notebook } from '../../../library/layout';
 import type { UnavailableReason } from '../../../library/pickerRows';
-import { layout, radii } from '../../../theme/tokens';
+import { layout } from '../../../theme/tokens';
 import { PickerOption, TEXT_INSET } from './PickerOption';
 import { useSourceUsage } from './useSourceUsage';
 
@@ -49,13 +48,8 @@ const Meter = styled(ProgressBar)`
   width: 54px;
 `;
 
-const OpenButton = styled(Touchable)`
-  align-items: center;
-  justify-content: center;
-  width: ${layout.minTargetSize}px;
-  height: ${layout.minTargetSize}px;
+const OpenButton = styled(IconButton)`
   margin: 0px 6px 0px -12px;
-  border-radius: ${radii.pill}px;
 `;
 
 export const PickerNotebookItem = memo(function PickerNotebookItemView({
@@ -113,11 +107,11 @@ export const PickerNotebookItem = memo(function PickerNotebookItemView({
       </Fill>
       {unavailableReason === 'full' && (
         <OpenButton
-          aria-label={t('picker.openNotebook', { title })}
+          icon="open-outline"
+          color="accent"
+          label={t('picker.openNotebook', { title })}
           onPress={() => onOpen(notebook.remoteId)}
-        >
-          <Icon name="open-outline" color="accent" />
-        </OpenButton>
+        />
       )}
     </Container>
   );
