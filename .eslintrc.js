@@ -62,6 +62,13 @@ module.exports = {
         'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
         // A log line could contain a cookie or the user's text.
         'no-console': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'TemplateElement[value.raw=/\\sgap: \\w+ /]',
+            message: 'React Native ignores a gap with two values. Use row-gap and column-gap.',
+          },
+        ],
         'no-restricted-globals': [
           'error',
           ...['TextDecoder', 'structuredClone', 'crypto', 'Buffer'].map(name => ({

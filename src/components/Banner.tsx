@@ -34,7 +34,8 @@ const Container = styled.View<{ $fillColor: ColorName }>`
   align-content: center;
   align-items: center;
   justify-content: flex-end;
-  gap: 8px 12px;
+  row-gap: 8px;
+  column-gap: 12px;
   min-height: 52px;
   padding: 10px 14px;
   border-radius: ${radii.card}px;

@@ -29,7 +29,8 @@ const OfferCard = styled(Touchable)<{ $isSelected: boolean }>`
 const WrappingRow = styled(Row)`
   flex-wrap: wrap;
   justify-content: flex-start;
-  gap: 2px 8px;
+  row-gap: 2px;
+  column-gap: 8px;
 `;
 
 interface OfferListProps {

@@ -23,7 +23,8 @@ const Target = styled(Touchable)`
 
 const TitleRow = styled(Row)`
   flex-wrap: wrap;
-  gap: 2px 8px;
+  row-gap: 2px;
+  column-gap: 8px;
 `;
 
 export function PlanCard(): ReactElement {
