@@ -18,7 +18,6 @@ async function startPreview(): Promise<void> {
 
   const device = await createBrowserDevice();
   const controls = createPreviewControls(device);
-  // `BottomSheetTextInput` throws on blur in a browser, which has no keyboard to avoid.
   const components = { WebPage: createWebPage(device), SheetTextInput: TextInput };
   const runtime = createRuntime(device.services);
   runtime.settings.store.subscribe(({ appearance }) => {

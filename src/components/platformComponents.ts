@@ -20,7 +20,7 @@ export interface WebPageProps {
 export interface PlatformComponents {
   /** A web view that fills its parent. Its cookies are those of `WebCookieStore`. */
   WebPage: ComponentType<WebPageProps>;
-  /** A text input that moves its bottom sheet above the keyboard. */
+  /** A text input whose scrolling and selection do not drag its bottom sheet. */
   SheetTextInput: ComponentType<TextInputProps>;
 }
 

@@ -1,8 +1,9 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { TextInput } from 'react-native-gesture-handler';
 import type { PlatformComponents } from '../components/platformComponents';
 import { WebPage } from './WebPage';
 
 export const nativeComponents: PlatformComponents = {
   WebPage,
-  SheetTextInput: BottomSheetTextInput,
+  // `BottomSheetTextInput` would move the sheet for the keyboard a second time.
+  SheetTextInput: TextInput,
 };

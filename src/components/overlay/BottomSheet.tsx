@@ -9,16 +9,16 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { layout, motion, radii } from '../../theme/tokens';
+import { Fill } from '../layout';
 import { Backdrop } from './Backdrop';
+import { getSheetLayout, type SheetHeight } from './getSheetLayout';
 import { Overlay } from './Overlay';
 import { useToastAboveSheet } from './Toast';
-
-/** In points, or `'100%'` for the whole height below the status bar. */
-export type SheetHeight = number | '100%';
 
 interface SheetControls {
   setHeight: (height: SheetHeight) => void;
@@ -63,10 +63,14 @@ function AnimatedSheet({ isOpen, onClose, children }: BottomSheetProps): ReactEl
   const [height, setHeight] = useState<SheetHeight>(INITIAL_HEIGHT);
   const [frameHeight, setFrameHeight] = useState(Infinity);
   const topInset = insets.top + TOP_GAP;
-  const snapPoints = useMemo(
-    () => [height !== '100%' && height < frameHeight - topInset ? height : '100%'],
-    [height, frameHeight, topInset],
+  // The library's own keyboard height is wrong in split screen and after a rotation.
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const { snapPoint, maxPageHeight } = getSheetLayout(
+    height,
+    frameHeight - topInset,
+    keyboardHeight,
   );
+  const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
   const controls = useMemo(() => ({ setHeight, closeSheet: onClose }), [onClose]);
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
@@ -97,12 +101,13 @@ function AnimatedSheet({ isOpen, onClose, children }: BottomSheetProps): ReactEl
           handleComponent={null}
           enableDynamicSizing={false}
           enablePanDownToClose
-          keyboardBlurBehavior="restore"
           snapPoints={snapPoints}
           topInset={topInset}
           onClose={isOpen ? onClose : undefined}
         >
-          <SheetContext value={controls}>{children}</SheetContext>
+          <Fill style={{ maxHeight: maxPageHeight }}>
+            <SheetContext value={controls}>{children}</SheetContext>
+          </Fill>
         </GorhomBottomSheet>
       </Frame>
     </>

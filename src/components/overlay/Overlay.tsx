@@ -28,6 +28,8 @@ const OverlayStackContext = createContext<OverlayStack>({
   isSuspended: false,
 });
 
+const IsTopmostContext = createContext(false);
+
 const Layer = styled.View<{ $zIndex?: number; $isTouchable?: boolean }>`
   position: absolute;
   top: 0px;
@@ -94,8 +96,15 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
         $isTouchable={isOpen}
         $zIndex={isOpen ? openIds.indexOf(id) + 1 : 0}
       >
-        {children}
+        <IsTopmostContext value={isTopmost}>{children}</IsTopmostContext>
       </Layer>
     </Portal>
   );
+}
+
+/** Replaces what Android's Back does in the enclosing overlay, if `onBack` is given. */
+export function useOverlayBack(onBack: (() => void) | undefined): void {
+  // The context changes one commit after `Overlay` adds its handler, so this one takes precedence.
+  const isTopmost = useContext(IsTopmostContext);
+  useBackHandler(isTopmost && onBack !== undefined, () => onBack?.());
 }

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import styled from 'styled-components/native';
 import { layout, radii } from '../../theme/tokens';
@@ -11,6 +11,7 @@ import { Fill, Row } from '../layout';
 import { Touchable } from '../Touchable';
 import { useBottomOffset } from '../useBottomOffset';
 import { SheetContext } from './BottomSheet';
+import { useOverlayBack } from './Overlay';
 
 interface SheetPageProps {
   title: string;
@@ -26,6 +27,9 @@ interface SheetPageProps {
   /** Has no side margins of its own. */
   children: ReactNode;
 }
+
+/** In a lower window, the keyboard leaves room only for one field and the footer. */
+const MIN_WINDOW_HEIGHT_FOR_TITLE = 480;
 
 const Handle = styled.View`
   align-self: center;
@@ -67,9 +71,12 @@ export function SheetPage({
   const setHeight = sheet?.setHeight;
   const bottomOffset = useBottomOffset();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const windowHeight = useWindowDimensions().height;
+  const isTitleHidden = isKeyboardVisible && windowHeight < MIN_WINDOW_HEIGHT_FOR_TITLE;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  useOverlayBack(onBack);
 
   useEffect(() => {
     if (isFullHeight) {
@@ -83,21 +90,23 @@ export function SheetPage({
     <Fill role="dialog" aria-modal aria-label={title}>
       <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
         <Handle />
-        <TitleRow $gap={12}>
-          {onBack && (
-            <RoundButton aria-label={t('common.back')} onPress={onBack}>
-              <Icon name="chevron-back" color="textPrimary" />
+        {!isTitleHidden && (
+          <TitleRow $gap={12}>
+            {onBack && (
+              <RoundButton aria-label={t('common.back')} onPress={onBack}>
+                <Icon name="chevron-back" color="textPrimary" />
+              </RoundButton>
+            )}
+            <Fill>
+              <AppText role="heading" variant="headline" numberOfLines={2}>
+                {title}
+              </AppText>
+            </Fill>
+            <RoundButton aria-label={t('common.close')} onPress={sheet?.closeSheet}>
+              <Icon name="close" color="textPrimary" />
             </RoundButton>
-          )}
-          <Fill>
-            <AppText role="heading" variant="headline" numberOfLines={2}>
-              {title}
-            </AppText>
-          </Fill>
-          <RoundButton aria-label={t('common.close')} onPress={sheet?.closeSheet}>
-            <Icon name="close" color="textPrimary" />
-          </RoundButton>
-        </TitleRow>
+          </TitleRow>
+        )}
       </View>
       {isFullHeight ? (
         <Fill>{children}</Fill>

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { mockBackButton } from '../../../test/mockBackButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { PROVIDER_HOME_URL } from '../../api/providerUrls';
 import { ItemContent } from './rows/ItemContent';
@@ -209,13 +209,7 @@ test('a damaged layout file says why it was refused', async () => {
 });
 
 test('Android’s Back ends the menu, selection, search and Archive filter, in order', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const handlers = new Set<(event: never) => unknown>();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
-    handlers.add(handler);
-    return { remove: () => handlers.delete(handler) };
-  });
-  const pressBack = () => act(() => void [...handlers].at(-1)?.(undefined as never));
+  const pressBack = mockBackButton();
   await renderLibrary();
   toggleArchive();
   typeQuery('sleep');

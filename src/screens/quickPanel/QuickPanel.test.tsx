@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
 import { writePendingShare } from '../../../test/fakes/writePendingShare';
+import { mockBackButton } from '../../../test/mockBackButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { DUPLICATE_LOOKUP_DELAY_MS } from './useDuplicates';
 
@@ -184,5 +185,38 @@ describe('unsent drafts', () => {
     const { services } = await openUnsentList();
     await shareText(services, 'Third');
     expect(screen.getByText('Third')).toBeOnTheScreen();
+  });
+});
+
+describe('Android’s Back', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function openPicker() {
+    const pressBack = mockBackButton();
+    const { services, workspace } = await openPanel();
+    await pressButton(services, /Thesis/);
+    return { services, workspace, pressBack };
+  }
+
+  test('returns from the picker to the draft', async () => {
+    const { pressBack } = await openPicker();
+    pressBack();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
+  });
+
+  test('returns to the draft after it has closed a dialog above the picker', async () => {
+    const { services, pressBack } = await openPicker();
+    await pressButton(services, 'New notebook');
+    pressBack();
+    expect(screen.getByRole('heading', { name: 'Choose notebook' })).toBeOnTheScreen();
+    pressBack();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
+  });
+
+  test('closes the panel from the draft', async () => {
+    const { workspace, pressBack } = await openPicker();
+    pressBack();
+    pressBack();
+    expect(workspace.drafts.store.getState().openDraftId).toBeNull();
   });
 });
