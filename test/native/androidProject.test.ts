@@ -88,6 +88,11 @@ describe('ways into the app', () => {
     expect(getIntentFilter('ShareActivity', actionName).data).toEqual([{ mimeType }]);
   });
 
+  // In the standard mode, Android drops an intent that differs from its task's first only in extras.
+  test('ShareActivity receives a second share during a copy', () => {
+    expect(getComponent('ShareActivity').launchMode).toBe('singleTop');
+  });
+
   test('"Open with" lists the supported formats and no others', () => {
     const formats = getIntentFilter('ShareActivity', 'VIEW')
       .data.filter(({ mimeType }) => mimeType)

@@ -55,6 +55,7 @@
       android:excludeFromRecents="true"
       android:exported="true"
       android:label="@string/add_to_sheaf"
+      android:launchMode="singleTop"
       android:taskAffinity=""
       android:theme="@style/ShareTheme">
       <!-- Every type: senders report types loosely, and the app explains an unsupported file. -->
