@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import notifyKit, {
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   type Event,
@@ -17,7 +18,9 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 
 /** On Android the library parses the title and body as HTML, and they can hold a source's title. */
 function formatNotificationText(text: string): string {
-  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+    : text;
 }
 
 export function createNotifications(): Notifications {
@@ -36,12 +39,17 @@ export function createNotifications(): Notifications {
     hasPermission: async () => isAuthorized(await notifyKit.getNotificationSettings()),
     requestPermission: async () => isAuthorized(await notifyKit.requestPermission()),
     async showNotification({ channelName, title, body, url }) {
+      const text = formatNotificationText(body);
       await notifyKit.createChannel({ id: CHANNEL_ID, name: channelName });
       await notifyKit.displayNotification({
         title: formatNotificationText(title),
-        body: formatNotificationText(body),
+        body: text,
         data: { url },
-        android: { channelId: CHANNEL_ID, smallIcon: SMALL_ICON_RESOURCE },
+        android: {
+          channelId: CHANNEL_ID,
+          smallIcon: SMALL_ICON_RESOURCE,
+          style: { type: AndroidStyle.BIGTEXT, text },
+        },
       });
     },
     subscribeToTaps(listener) {
