@@ -6,6 +6,7 @@ import buildConfig from '../../buildConfig.json';
 import { createRandomId } from '../platform/createRandomId';
 import type { Services } from '../platform/services';
 import { systemClock } from '../platform/systemClock';
+import { createAndroidClock } from './androidClock';
 import { createBackgroundWork, HEADLESS_TASK_NAME } from './backgroundWork';
 import {
   appLifecycle,
@@ -27,6 +28,7 @@ import { secureStore } from './secureStore';
 import NativeBackgroundWork from './specs/NativeBackgroundWork';
 import NativeHttpClient from './specs/NativeHttpClient';
 import NativeShareInbox from './specs/NativeShareInbox';
+import NativeTimerAndroid from './specs/NativeTimerAndroid';
 
 const DATABASE_NAME = 'sheaf';
 
@@ -43,6 +45,7 @@ export function createNativeServices(): Services {
     cacheDirectory: fs.dirs.CacheDir,
     createId: createRandomId,
   };
+  const clock = NativeTimerAndroid ? createAndroidClock(NativeTimerAndroid) : systemClock;
   const backgroundWork = createBackgroundWork(NativeBackgroundWork);
   AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => backgroundWork.waitForWorkEnd);
 
@@ -52,7 +55,7 @@ export function createNativeServices(): Services {
     billingService: null,
     buildConfig,
     clipboard,
-    clock: systemClock,
+    clock,
     createId: createRandomId,
     deepLinks,
     deviceInfo: readDeviceInfo(),
@@ -68,7 +71,7 @@ export function createNativeServices(): Services {
       nativeModule: NativeShareInbox,
       fs,
       resolvePath,
-      clock: systemClock,
+      clock,
     }),
     secureStore,
     storeReview,

@@ -1,5 +1,6 @@
 import { createFakeServices, signIn } from '../../test/fakes/createFakeServices';
 import { createRuntime } from './createRuntime';
+import { RECONNECT_HOLD_MS } from './reportQueueActivity';
 
 const ADD_LATENCY_MS = 1000;
 
@@ -42,6 +43,40 @@ test('background work ends with the last job', async () => {
 
 test('jobs that wait for a connection hold no background work', async () => {
   const { services } = await startBatch({ isOnline: false });
+  await finishBatch(services);
+  expect(services.backgroundWork.progress).toBeNull();
+});
+
+test('background work outlasts a short loss of connection in the background', async () => {
+  const { services } = await startBatch();
+  services.appLifecycle.setForeground(false);
+  services.networkMonitor.setStatus({ isOnline: false });
+  await services.clock.advanceTime(RECONNECT_HOLD_MS / 2);
+  expect(services.backgroundWork.progress).not.toBeNull();
+});
+
+test('background work ends after a long loss of connection in the background', async () => {
+  const { services } = await startBatch();
+  services.appLifecycle.setForeground(false);
+  services.networkMonitor.setStatus({ isOnline: false });
+  await services.clock.advanceTime(2 * RECONNECT_HOLD_MS);
+  expect(services.backgroundWork.progress).toBeNull();
+});
+
+test('background work is still held when the completion notification is posted', async () => {
+  const { services } = await startBatch();
+  const isWorkHeld = [];
+  services.notifications.showNotification = async () => {
+    isWorkHeld.push(services.backgroundWork.progress !== null);
+  };
+  services.appLifecycle.setForeground(false);
+  await finishBatch(services);
+  expect(isWorkHeld).toEqual([true]);
+});
+
+test('background work ends after a batch that finishes in the background', async () => {
+  const { services } = await startBatch();
+  services.appLifecycle.setForeground(false);
   await finishBatch(services);
   expect(services.backgroundWork.progress).toBeNull();
 });

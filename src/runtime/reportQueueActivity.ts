@@ -3,27 +3,40 @@ import type { ImportQueue } from '../imports/queue/importQueue';
 import type { Job } from '../imports/queue/job';
 import { getJobPercent, getWaitReason } from '../imports/queue/jobActivity';
 import { isJobActive } from '../imports/queue/jobStates';
+import type { CancelTimer } from '../platform/clock';
 import type { Unsubscribe } from '../platform/deviceServices';
 import type { Services } from '../platform/services';
 import type { Settings } from '../settings/createSettings';
 import { createJobUrl } from './deepLinkTargets';
 
 interface ReportOptions {
-  services: Pick<Services, 'appLifecycle' | 'backgroundWork' | 'notifications'>;
+  services: Pick<Services, 'appLifecycle' | 'backgroundWork' | 'clock' | 'notifications'>;
   queue: Pick<ImportQueue, 'store' | 'subscribeToFinishedJobs'>;
   settings: Pick<Settings, 'store'>;
   i18n: I18n;
 }
 
+/** The system can end the process with its background work, before a notification is posted. */
+const COMPLETION_HOLD_MS = 2000;
+/** Outlasts a change of network, since work that has ended cannot begin again in the background. */
+export const RECONNECT_HOLD_MS = 60_000;
+
 /** Holds the system's background time while a job can make progress. */
 function reportProgress({ services, queue, i18n }: ReportOptions): Unsubscribe {
-  const { appLifecycle, backgroundWork } = services;
+  const { appLifecycle, backgroundWork, clock } = services;
   let runningJobs: Job[] = [];
   /** Includes the jobs that have ended since the work began, so that the percentage only rises. */
   const startedJobIds = new Set<string>();
   let shownText: string | null = null;
+  let cancelEndTimer: CancelTimer | null = null;
+
+  function cancelScheduledEnd(): void {
+    cancelEndTimer?.();
+    cancelEndTimer = null;
+  }
 
   function endWork(): void {
+    cancelScheduledEnd();
     if (shownText !== null) {
       backgroundWork.endWork();
     }
@@ -31,11 +44,22 @@ function reportProgress({ services, queue, i18n }: ReportOptions): Unsubscribe {
     startedJobIds.clear();
   }
 
-  function showProgress(): void {
-    if (runningJobs.length === 0) {
+  function scheduleEnd(): void {
+    if (shownText === null || appLifecycle.isForeground()) {
       endWork();
       return;
     }
+    const hasWaitingJobs = Object.values(queue.store.getState().jobs).some(isJobActive);
+    const delayMs = hasWaitingJobs ? RECONNECT_HOLD_MS : COMPLETION_HOLD_MS;
+    cancelEndTimer ??= clock.setTimer(endWork, delayMs);
+  }
+
+  function showProgress(): void {
+    if (runningJobs.length === 0) {
+      scheduleEnd();
+      return;
+    }
+    cancelScheduledEnd();
     const { stepProgress } = queue.store.getState();
     const percentSum = runningJobs.reduce(
       (sum, job) => sum + getJobPercent(job, stepProgress[job.id]),
