@@ -1,9 +1,31 @@
+const { readdirSync } = require('node:fs');
+
 const toPaths = names => names.map(name => `./src/${name}`);
 
 const UI_DIRECTORIES = ['screens', 'navigation', 'components', 'context', 'hooks', 'theme', 'i18n'];
 const FEATURE_DIRECTORIES = ['account', 'library', 'imports', 'article', 'billing', 'settings'];
 const BASE_DIRECTORIES = ['api', 'storage', 'platform'];
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];
+
+const SCREEN_DIRECTORIES = readdirSync(`${__dirname}/src/screens`);
+
+/** Each has an adapter in src/native, which an entry point passes in. */
+const DEVICE_PACKAGES = [
+  '@preeternal/react-native-cookie-manager',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  'react-native-blob-util',
+  'react-native-device-info',
+  'react-native-haptic-feedback',
+  'react-native-keychain',
+  'react-native-localize',
+  'react-native-notify-kit',
+  'react-native-share',
+  'react-native-store-review',
+  'react-native-webview',
+];
 
 const importZones = [
   {
@@ -34,6 +56,22 @@ const importZones = [
     from: toPaths([...FEATURE_DIRECTORIES, 'runtime', 'screens']),
     message: 'This directory must not import a feature or a screen.',
   },
+  {
+    target: toPaths(['components', 'theme']),
+    from: toPaths(['navigation', 'context', 'hooks', 'api', 'storage']),
+    message: "The design system takes the app's data as props.",
+  },
+  {
+    target: toPaths(['context', 'hooks', 'i18n']),
+    from: './src/screens',
+    message: 'Shared UI code must not import a screen.',
+  },
+  ...SCREEN_DIRECTORIES.map(name => ({
+    target: `./src/screens/${name}`,
+    from: './src/screens',
+    except: [...new Set([name, 'shared'])],
+    message: 'Screens must not import each other. Move the module to src/screens/shared.',
+  })),
 ];
 
 module.exports = {
@@ -50,6 +88,13 @@ module.exports = {
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: "CallExpression[callee.property.name='mock'] > Literal[value=/^\\./]",
+        message: "Pass a fake in, instead of mocking one of the project's modules.",
+      },
+    ],
     // `void` marks a promise that is deliberately not awaited.
     'no-void': 'off',
   },
@@ -68,6 +113,14 @@ module.exports = {
             selector: 'TemplateElement[value.raw=/\\sgap: \\w+ /]',
             message: 'React Native ignores a gap with two values. Use row-gap and column-gap.',
           },
+          {
+            selector: ":matches(Program, ExportNamedDeclaration) > VariableDeclaration[kind='let']",
+            message: 'State belongs in an object that the entry point creates.',
+          },
+          {
+            selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+            message: 'A workaround for the browser preview belongs in dev/.',
+          },
         ],
         'no-restricted-globals': [
           'error',
@@ -84,14 +137,19 @@ module.exports = {
       },
     },
     {
+      files: ['App.tsx', ...UI_DIRECTORIES.map(name => `src/${name}/**`)],
+      excludedFiles: TEST_FILES,
+      rules: { 'no-restricted-imports': ['error', { patterns: DEVICE_PACKAGES }] },
+    },
+    {
       files: ['runtime', ...FEATURE_DIRECTORIES, ...BASE_DIRECTORIES].map(name => `src/${name}/**`),
       excludedFiles: TEST_FILES,
       rules: {
         'no-restricted-imports': [
           'error',
           {
-            paths: ['react', 'zustand'],
-            patterns: ['react-*', '@react-*/*', 'styled-components*'],
+            paths: ['zustand', 'zustand/shallow'],
+            patterns: ['react', 'react-*', '@react-*/*', '@gorhom/*', 'styled-components*'],
           },
         ],
       },
