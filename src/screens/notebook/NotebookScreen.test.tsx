@@ -89,6 +89,18 @@ test('Retry loads the sources after a failure', async () => {
   expect(screen.getByText('Scan.pdf')).toBeOnTheScreen();
 });
 
+test.each([
+  ['http500', 'Couldn’t refresh'],
+  ['regionBlock', 'Gemini Notebook isn’t available here'],
+  ['protocolChange', 'Sheaf needs an update'],
+] as const)('%s during a refresh shows "%s"', async (fault, expectedText) => {
+  const { services } = await renderNotebook();
+  services.fakeProvider.queueFault({ fault, operations: ['getNotebook'] });
+  act(() => services.appLifecycle.setForeground(true));
+  await advanceTime(services);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('says so if the notebook was deleted', async () => {
   const { services, openNotebook } = await renderLibrary();
   services.fakeProvider.database.deleteNotebook('thesis');

@@ -90,7 +90,11 @@ function NotebookDetail({
         {sources !== null && problem !== null && problem !== 'offline' && (
           <Banner
             tone="error"
-            title={t('library.banners.refreshFailed')}
+            title={t(
+              problem === 'failed'
+                ? 'library.banners.refreshFailed'
+                : `notebook.problem.${problem}.title`,
+            )}
             action={{ label: t('common.retry'), onPress: refreshVisibly }}
           />
         )}
