@@ -13,6 +13,7 @@ export function createPreviewControls(device: BrowserDevice) {
   /** After this the app must be reloaded, since it still holds its data in memory. */
   async function removeAppData(): Promise<void> {
     await services.billingService.simulateReinstall();
+    deviceStore.setState({ notificationPermission: 'undetermined' });
     await services.fileSystem.removeAllFiles();
     await services.keyValueStore.removeMany(await services.keyValueStore.getAllKeys());
   }

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { openSetting } from './support/settings';
 
 test('at phone width the app fills the window', async ({ page }) => {
   expect(await page.locator('#app').boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
@@ -23,6 +24,29 @@ test.describe('in a wide window', () => {
     await page.getByRole('switch', { name: 'Offline' }).check();
 
     await expect(page.getByText('You’re offline')).toBeVisible();
+  });
+
+  test('the dev panel sets a plan that expires', async ({ page, app }) => {
+    await app.signIn();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+
+    await page.getByRole('button', { name: 'Pro for 1 minute' }).click();
+    await expect(page.getByRole('button', { name: 'Sheaf Pro' })).toBeVisible();
+    await page.getByRole('button', { name: '+1 minute' }).click();
+
+    await expect(page.getByRole('button', { name: 'Free plan' })).toBeVisible();
+  });
+
+  test('the dev panel resets the store together with the app', async ({ page, app }) => {
+    await app.signIn();
+    await app.setPlan('yearly');
+
+    await page.getByRole('button', { name: 'Reset everything' }).click();
+    await app.signIn();
+    await openSetting(page, 'Free plan');
+    await page.getByRole('button', { name: 'Restore' }).click();
+
+    await expect(page.getByText('No purchase to restore')).toBeVisible();
   });
 
   test('the dev panel queues a provider fault', async ({ page, provider }) => {
