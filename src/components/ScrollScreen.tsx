@@ -8,16 +8,22 @@ interface ScrollScreenProps {
   title: string;
   /** Leave it out on a tab. */
   onBack?: () => void;
+  isModal?: boolean;
   children: ReactNode;
 }
 
 /** A screen whose whole content scrolls below its header. */
-export function ScrollScreen({ title, onBack, children }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({
+  title,
+  onBack,
+  isModal,
+  children,
+}: ScrollScreenProps): ReactElement {
   const [isScrolled, handleScroll] = useIsScrolled();
   const bottomOffset = useBottomOffset();
   const tabBarPadding = useTabBarPadding();
   return (
-    <Screen>
+    <Screen isModal={isModal}>
       <ScreenHeader title={title} onBack={onBack} isScrolled={isScrolled} />
       <ScrollView
         contentContainerStyle={{ paddingBottom: onBack ? bottomOffset : tabBarPadding }}

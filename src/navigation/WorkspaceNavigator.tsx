@@ -52,6 +52,8 @@ export function WorkspaceNavigator({ target, clearTarget }: PendingDeepLink): Re
       drafts.openPanel();
     } else if (Object.hasOwn(queue.store.getState().jobs, target.jobId)) {
       drafts.closePanel();
+      // A screen above the Paywall could not show its dialogs, which the Paywall suspends.
+      navigationRef.navigate('Tabs', { screen: 'Queue' }, { pop: true });
       navigationRef.navigate('SourceDetail', { jobId: target.jobId });
     }
   }, [isReady, target, clearTarget, drafts, queue, navigationRef]);

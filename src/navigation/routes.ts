@@ -14,7 +14,8 @@ export type StackParamList = {
   SourceDetail: { jobId: string };
   Paywall: { feature?: ProFeature };
   Support: undefined;
-  Privacy: undefined;
+  /** The stack presents a screen above a modal as a modal too. */
+  Privacy: { isModal: true } | undefined;
   About: undefined;
 };
 

@@ -39,3 +39,12 @@ test('the plan ends at its expiry while the app is open', async ({ page, app }) 
   await app.advanceTime(7 * DAY_MS);
   await expect(page.getByRole('button', { name: 'Free plan' })).toBeVisible();
 });
+
+test.describe('on a short phone', () => {
+  test.use({ viewport: { width: 375, height: 667 } });
+
+  test('the Paywall shows both offers without scrolling', async ({ page }) => {
+    await openSetting(page, 'Free plan');
+    await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
+  });
+});

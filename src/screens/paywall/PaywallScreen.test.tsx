@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { writePendingShare } from '../../../test/fakes/writePendingShare';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { STORE_TIMEOUT_MS } from '../../billing/createBilling';
+import { createJobUrl } from '../../runtime/deepLinkTargets';
 
 async function pressButton(services, name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -25,6 +27,50 @@ test('a purchase of the selected plan returns to the previous screen', async () 
   fireEvent.press(screen.getByRole('radio', { name: /Monthly/ }));
   await pressButton(services, 'Start free trial');
   expect(screen.getByRole('button', { name: /Monthly · Trial ends Jan 18/ })).toBeVisible();
+});
+
+test('a double tap buys once', async () => {
+  const services = await openPaywall();
+  const button = screen.getByRole('button', { name: 'Start free trial' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(services);
+  expect(services.billingService.purchaseCount).toBe(1);
+});
+
+test('a file shared before the launch is still attached after the purchase', async () => {
+  const services = createFakeServices();
+  await writePendingShare(services, {
+    files: [{ name: 'Paper.pdf', mimeType: 'application/pdf', bytes: Buffer.from('%PDF-1.7') }],
+  });
+  await renderApp({ services });
+  await pressButton(services, 'Start free trial');
+  expect(screen.getByText(/Paper\.pdf/)).toBeVisible();
+});
+
+test('a notification that opens a job closes the Paywall', async () => {
+  const { services, workspace } = await renderApp();
+  const [notebookRemoteId] = workspace.library.store.getState().notebooks.keys();
+  await act(() =>
+    workspace.queue.enqueueJobs([{ id: 'job', kind: 'text', text: 'Note', notebookRemoteId }]),
+  );
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(services, /Free plan/);
+  act(() => services.deepLinks.emitEvent(createJobUrl('job')));
+  await pressButton(services, 'Delete local copy');
+  expect(screen.getByText('Delete local copy?')).toBeOnTheScreen();
+});
+
+test('a Pro user is not told that the offers are unavailable', async () => {
+  const services = createFakeServices();
+  await services.billingService.setPlan('yearly');
+  await renderApp({ services });
+  services.billingService.setOutcome('unavailable');
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(services, /Sheaf Pro/);
+  expect(screen.queryByText('The store isn’t available')).toBeNull();
 });
 
 test('a used trial is not offered again', async () => {

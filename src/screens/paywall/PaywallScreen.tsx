@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { PLAN_LIMITS } from '../../billing/planLimits';
 import { AppLogo } from '../../components/AppLogo';
@@ -24,8 +24,8 @@ import { OfferList, OfferSkeleton } from './OfferList';
 import { PlanComparison } from './PlanComparison';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
-/** An iOS modal starts below the status bar. */
-const TOP_INSET = Platform.OS === 'ios' ? 14 : undefined;
+/** In a shorter window the comparison would push the offers out of view, so it follows them. */
+const MIN_HEIGHT_FOR_COMPARISON_FIRST = 840;
 
 const ButtonBar = styled(Row)`
   position: absolute;
@@ -73,6 +73,18 @@ function Link({ label, onPress }: { label: string; onPress: () => void }): React
   );
 }
 
+function Comparison({ topMargin = 0 }: { topMargin?: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column style={{ marginTop: topMargin }}>
+      <PlanComparison />
+      <Note variant="footnote" color="textSubtle" align="center">
+        {t('paywall.comparison.note')}
+      </Note>
+    </Column>
+  );
+}
+
 function OfferTerms({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
@@ -93,23 +105,27 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const showToast = useToast();
   const openUrl = useOpenUrl();
   const bottomOffset = useBottomOffset();
+  const { height, fontScale } = useWindowDimensions();
+  const isComparisonFirst = height / fontScale >= MIN_HEIGHT_FOR_COMPARISON_FIRST;
   const currentPlan = usePlanSummary();
   const [period, setPeriod] = useState<BillingPeriod>('yearly');
   const flow = usePurchaseFlow(result => {
     haptics.playEffect('notificationSuccess');
     showToast({ message: t(`paywall.${result}`) });
-    // The user may have left while the store was answering.
+    // The user may have left while the request was running.
     if (navigation.isFocused()) {
       navigation.goBack();
     }
   });
-  const { offers, problem, runningAction } = flow;
+  const { offers, runningAction } = flow;
   const { termsUrl } = buildConfig;
   const offer = offers?.find(candidate => candidate.period === period) ?? offers?.[0];
   const canPurchase = currentPlan === null || runningAction === 'purchase';
+  const areOffersUnavailable = canPurchase && offers?.length === 0;
+  const problem = flow.problem ?? (areOffersUnavailable ? 'unavailable' : null);
 
   return (
-    <Screen topInset={TOP_INSET}>
+    <Screen isModal>
       <ButtonBar>
         <HeaderCapsule>
           <HeaderButton
@@ -139,10 +155,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
               })}
             </AppText>
           </Heading>
-          <PlanComparison />
-          <Note variant="footnote" color="textSubtle" align="center">
-            {t('paywall.comparison.note')}
-          </Note>
+          {isComparisonFirst && <Comparison />}
           <Section>
             {canPurchase && offers === null && <OfferSkeleton />}
             {canPurchase && offers && offer && (
@@ -160,6 +173,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
               />
             )}
           </Section>
+          {!isComparisonFirst && <Comparison topMargin={12} />}
         </ScrollView>
       </Fill>
       <Footer $gap={8} style={{ paddingBottom: bottomOffset }}>
@@ -170,7 +184,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             message={t('paywall.planUnchanged')}
           />
         )}
-        {canPurchase && offers?.length === 0 && (
+        {areOffersUnavailable && (
           <Button label={t('common.retry')} icon="refresh" onPress={flow.loadOffers} />
         )}
         {canPurchase && offer && (
@@ -188,7 +202,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           {termsUrl !== null && (
             <Link label={t('paywall.terms')} onPress={() => openUrl(termsUrl)} />
           )}
-          <Link label={t('paywall.privacy')} onPress={() => navigation.navigate('Privacy')} />
+          <Link
+            label={t('paywall.privacy')}
+            onPress={() => navigation.navigate('Privacy', { isModal: true })}
+          />
         </Links>
       </Footer>
     </Screen>

@@ -10,6 +10,7 @@ interface PurchaseFlow {
   /** `null` while loading, and empty if the store is unavailable. */
   offers: Offer[] | null;
   runningAction: 'purchase' | 'restore' | null;
+  /** The result of the last purchase or restore, if it did not succeed. */
   problem: PurchaseProblem | null;
   loadOffers: () => void;
   purchasePlan: (period: BillingPeriod) => void;
@@ -32,11 +33,7 @@ export function usePurchaseFlow(onSuccess: (result: PurchaseResult) => void): Pu
   const loadOffers = useCallback(async () => {
     setOffers(null);
     setProblem(null);
-    const loadedOffers = await billing.getOffers().catch(() => []);
-    setOffers(loadedOffers);
-    if (loadedOffers.length === 0) {
-      setProblem('unavailable');
-    }
+    setOffers(await billing.getOffers().catch(() => []));
   }, [billing]);
 
   useEffect(() => void loadOffers(), [loadOffers]);

@@ -39,10 +39,14 @@ const Item = styled.View`
   padding: 12px 16px;
 `;
 
-export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
+export function PrivacyScreen({ navigation, route }: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollScreen title={t('settings.privacy.title')} onBack={navigation.goBack}>
+    <ScrollScreen
+      title={t('settings.privacy.title')}
+      isModal={route.params?.isModal}
+      onBack={navigation.goBack}
+    >
       <Introduction $gap={4}>
         <AppText variant="title">{t('settings.privacy.heading')}</AppText>
         <AppText variant="callout" color="textSubtle">

@@ -48,7 +48,7 @@ export function ChatPage({ url, onFailure }: ChatPageProps): ReactElement {
   const [phase, setPhase] = useState<'clearingCookies' | 'loading' | 'loaded'>('clearingCookies');
   const reportFailure = useEffectEvent(onFailure);
 
-  // All web views share one cookie store, so the chat loads only once it is known to be empty.
+  // An older Android web view shares the sign-in page's cookie store, so it is emptied first.
   useEffect(() => {
     account.clearWebCookies().then(
       () => setPhase('loading'),
