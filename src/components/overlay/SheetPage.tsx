@@ -35,14 +35,14 @@ const Handle = styled.View`
   align-self: center;
   width: 36px;
   height: 4px;
-  margin-top: 8px;
+  margin: 8px 0px;
   border-radius: 2px;
   background-color: ${({ theme }) => theme.colors.borderStrong};
   opacity: 0.4;
 `;
 
 const TitleRow = styled(Row)`
-  padding: 12px ${layout.screenMargin}px;
+  padding: 4px ${layout.screenMargin}px 12px;
 `;
 
 const RoundButton = styled(Touchable).attrs({ hitSlop: 6 })`
