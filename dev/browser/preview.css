@@ -57,7 +57,7 @@ body {
   overflow: clip !important;
 }
 
-/* San Francisco tightens its tracking at text sizes, and Inter needs to be told. */
+/* San Francisco tightens its tracking at text sizes, and Inter does not. */
 #app :is(div, h1, input, textarea) {
   letter-spacing: -0.011em;
 }

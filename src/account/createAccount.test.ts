@@ -162,10 +162,15 @@ describe('completeSignIn', () => {
 });
 
 describe('signOut', () => {
-  test('clears the keychain and keeps the account hash', async () => {
+  test('clears the keychain', async () => {
     const { services, account } = await createSignedInAccount();
     await account.signOut();
     expect(services.secureStore.secret).toBeNull();
+  });
+
+  test('keeps the account hash for the next launch', async () => {
+    const { services, account } = await createSignedInAccount();
+    await account.signOut();
     expect((await loadAccount(services)).account.store.getState()).toEqual({
       status: 'signedOut',
       accountEmailHash: FIRST_HASH,

@@ -19,7 +19,7 @@ export function getNavigationFailure(url: string): SignInFailure | null {
   return isSignInRefusalUrl(url) ? 'refused' : null;
 }
 
-/** Google answers a browser that it does not allow with HTTP 403. */
+/** Google returns HTTP 403 for a user agent that it does not allow. */
 export function getLoadFailure(httpStatus: number | null): SignInFailure {
   return httpStatus === 403 ? 'refused' : 'pageFailed';
 }

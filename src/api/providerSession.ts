@@ -101,7 +101,7 @@ export function createProviderSession(options: ProviderSessionOptions): Provider
     updateCredentials({ rotationAttemptedAt: clock.getTime() });
   }
 
-  async function bootstrap(): Promise<PageTokens> {
+  async function runBootstrap(): Promise<PageTokens> {
     const pageTokens = await fetchPageTokens(sendRequest);
     if (pageTokens.accountEmailHash !== credentials.accountEmailHash) {
       throw new ProviderError('signedOut', 'The page has a different accountEmailHash');
@@ -112,16 +112,16 @@ export function createProviderSession(options: ProviderSessionOptions): Provider
 
   async function recoverSession(): Promise<PageTokens> {
     await rotateCookies();
-    return bootstrap();
+    return runBootstrap();
   }
 
   async function prepareSession(): Promise<PageTokens> {
     if (isRotationDue()) {
       await rotateCookies();
-      return tokens ?? bootstrap();
+      return tokens ?? runBootstrap();
     }
     try {
-      return tokens ?? (await bootstrap());
+      return tokens ?? (await runBootstrap());
     } catch (error) {
       if (hasErrorCode(error, 'signedOut')) {
         return recoverSession();

@@ -43,7 +43,7 @@ function readStatus(code: unknown, type: SourceType): SourceStatus {
 export function readSourceRow(value: unknown): RemoteSource | null {
   const row = readOptionalArray(value);
   const idBlock = readOptionalArray(row[0]);
-  // A Drive source has `[null, true, [id]]` in place of `[id]`.
+  // A Drive source has `[null, true, [id]]` instead of `[id]`.
   const remoteId = readNonEmptyString(idBlock[0] ?? readOptionalArray(idBlock[2])[0]);
   if (remoteId === null) {
     return null;

@@ -16,7 +16,7 @@ export interface PlanLimits {
   hasPrioritySupport: boolean;
 }
 
-/** The answer to every plan question. No other module compares tiers to allow an action. */
+/** What each tier allows. No other module compares tiers to allow an action. */
 export const PLAN_LIMITS: Record<Tier, PlanLimits> = {
   free: {
     maxFolderCount: 5,

@@ -49,10 +49,16 @@ test('the language setting takes effect at once', async () => {
   expect(runtime.i18n.language).toBe('es');
 });
 
-test('data of a newer format is reported and left untouched', async () => {
+test('data of a newer format is reported', async () => {
   const services = createFakeServices();
   services.keyValueStore.entries.set('formatVersion', '99');
   expect((await launchApp(services)).store.getState().status).toBe('newerFormat');
+});
+
+test('data of a newer format is not written to', async () => {
+  const services = createFakeServices();
+  services.keyValueStore.entries.set('formatVersion', '99');
+  await launchApp(services);
   expect(services.keyValueStore.writeCount).toBe(0);
 });
 

@@ -161,10 +161,13 @@ describe('RPCs', () => {
     expect(parseRpcFrame((await addText()).body).status).toBe(7);
   });
 
-  test('a full notebook gets status 9 for text and status 3 for a file', async () => {
-    const sources = [{ title: 'A' }, { title: 'B' }];
-    const { addText, registerFile } = await createFixture({ sources });
+  test('a full notebook gets status 9 for text', async () => {
+    const { addText } = await createFixture({ sources: [{ title: 'A' }, { title: 'B' }] });
     expect(parseRpcFrame((await addText()).body).status).toBe(9);
+  });
+
+  test('a full notebook gets status 3 for a file', async () => {
+    const { registerFile } = await createFixture({ sources: [{ title: 'A' }, { title: 'B' }] });
     expect(parseRpcFrame((await registerFile('a.txt')).body).status).toBe(3);
   });
 

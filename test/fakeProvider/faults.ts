@@ -106,7 +106,7 @@ export const FAULT_EFFECTS = {
     rpcId === null ? createMessagePage('New version') : createResultResponse('newRpc', []),
   unexpectedShape: ({ rpcId }) => createResultResponse(rpcId ?? '', [[{ items: 'changed' }]]),
 
-  // The request is committed, and the client is not told.
+  // The request is committed, and the client receives no success response.
   dropResponseAfterCommit: failAfterCommit(() => 'connectionLost'),
   hangAfterCommit: failAfterCommit(() => 'noResponse'),
   http500AfterCommit: failAfterCommit(() => createResponse(500)),

@@ -12,7 +12,7 @@ interface SourcesPlaceholderProps {
   onRetry: () => void;
 }
 
-/** Shown in place of the source rows when there are none. */
+/** Shown instead of the source rows when there are none. */
 export function SourcesPlaceholder({
   isLoaded,
   problem,

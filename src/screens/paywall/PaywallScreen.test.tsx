@@ -63,7 +63,7 @@ test('a notification that opens a job closes the Paywall', async () => {
   expect(screen.getByText('Delete local copy?')).toBeOnTheScreen();
 });
 
-test('a Pro user is not told that the offers are unavailable', async () => {
+test('unavailable offers show no error on the Pro plan', async () => {
   const services = createFakeServices();
   await services.billingService.setPlan('yearly');
   await renderApp({ services });
@@ -115,6 +115,18 @@ test('Restore says when there is no purchase', async () => {
   const services = await openPaywall();
   await pressButton(services, 'Restore');
   expect(screen.getByText('No purchase to restore')).toBeVisible();
+});
+
+test.each([
+  ['failed', 'Couldn’t restore your purchase'],
+  ['unavailable', 'The store isn’t available'],
+  ['slow', 'The store isn’t available'],
+])('Restore with the store outcome %s shows "%s"', async (outcome, expectedText) => {
+  const services = await openPaywall();
+  services.billingService.setOutcome(outcome);
+  await pressButton(services, 'Restore');
+  await advanceTime(services, STORE_TIMEOUT_MS);
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 test('a build without a Terms URL has no Terms link', async () => {

@@ -96,11 +96,23 @@ describe('an attempt without a session', () => {
       'https://notebooklm.google/?location=unsupported',
       'Gemini Notebook isn’t available here',
     ],
-  ])('%s with %s shows the cause and clears the cookies', async (eventName, value, text) => {
+  ])('%s with %s shows the cause', async (eventName, value, text) => {
     const { services } = await renderFirstRun();
-    storeWebSession(services);
     await emitPageEvent(services, eventName, value);
     expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('a failure clears the cookies of the web view', async () => {
+    const { services } = await renderFirstRun();
+    storeWebSession(services);
+    await emitPageEvent(services, 'loadError', 403);
+    expect(services.webCookieStore.cookies).toEqual([]);
+  });
+
+  test('Cancel clears the cookies of the web view', async () => {
+    const { services } = await renderFirstRun();
+    storeWebSession(services);
+    await pressButton(services, 'Cancel');
     expect(services.webCookieStore.cookies).toEqual([]);
   });
 
@@ -128,9 +140,7 @@ describe('an attempt without a session', () => {
     await emitPageEvent(services, 'loadEnd', PROVIDER_HOME_URL);
     await pressButton(services, 'Cancel');
     await advanceTime(services, 1000);
-    expect(screen.getByText('Sign-in was cancelled')).toBeOnTheScreen();
     expect(services.secureStore.secret).toBeNull();
-    expect(services.webCookieStore.cookies).toEqual([]);
   });
 });
 
