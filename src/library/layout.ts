@@ -113,8 +113,12 @@ export function suggestTint(layout: Layout): FolderTint {
   return colors[layout.folders.size % colors.length] ?? 'gray';
 }
 
-export function compareSortIndex(first: Folder | Notebook, second: Folder | Notebook): number {
-  return first.sortIndex - second.sortIndex;
+/** Sorts in place. Hermes takes n log n steps even for sorted input, which is the usual case. */
+export function sortBySortIndex<Item extends Folder | Notebook>(items: Item[]): Item[] {
+  const isSorted = items.every(
+    (item, index) => item.sortIndex >= (items[index - 1]?.sortIndex ?? -Infinity),
+  );
+  return isSorted ? items : items.sort((first, second) => first.sortIndex - second.sortIndex);
 }
 
 /** Returns the values of `next` that `previous` lacks or holds as another object. */

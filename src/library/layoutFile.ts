@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { ProRequiredError, type PlanLimits, type ProFeature } from '../billing/planLimits';
 import { hasValidAncestors, isValidFolderName, normalizeFolderName } from './folderRules';
 import {
-  compareSortIndex,
   EMPTY_LAYOUT,
   findFolder,
   findNotebook,
   FOLDER_TINTS,
   getFolderChain,
   putRecords,
+  sortBySortIndex,
   type Folder,
   type Layout,
   type Notebook,
@@ -82,17 +82,17 @@ export interface LayoutFilePreview {
 }
 
 export function serializeLayout(layout: Layout): string {
-  const folders = [...layout.folders.values()]
-    .sort(compareSortIndex)
-    .map(({ id, name, tint, parentId, pinned, archived }) => {
+  const folders = sortBySortIndex([...layout.folders.values()]).map(
+    ({ id, name, tint, parentId, pinned, archived }) => {
       return { id, name, tint, parentId, pinned, archived };
-    });
+    },
+  );
   // The title is for a person who reads the file; an import ignores it.
-  const notebooks = [...layout.notebooks.values()]
-    .sort(compareSortIndex)
-    .map(({ remoteId, title, folderId, pinned, archived }) => {
+  const notebooks = sortBySortIndex([...layout.notebooks.values()]).map(
+    ({ remoteId, title, folderId, pinned, archived }) => {
       return { remoteId, title, folderId, pinned, archived };
-    });
+    },
+  );
   const file = { format: FORMAT_NAME, version: FORMAT_VERSION, folders, notebooks };
   return `${JSON.stringify(file, null, 2)}\n`;
 }
@@ -234,9 +234,8 @@ export function applyLayoutFile(
     const notebook = layout.notebooks.get(entry.remoteId);
     return notebook ? { ...notebook, ...entry, sortIndex } : [];
   });
-  const unlistedNotebooks = [...layout.notebooks.values()]
+  const unlistedNotebooks = sortBySortIndex([...layout.notebooks.values()])
     .filter(notebook => !listedIds.has(notebook.remoteId))
-    .sort(compareSortIndex)
     .map((notebook, index, { length }) => ({
       ...notebook,
       folderId: findFolder(folderLayout, notebook.folderId)?.id ?? null,

@@ -7,6 +7,7 @@ import {
   FOLDER_TINTS,
   listChangedValues,
   putRecords,
+  sortBySortIndex,
   type Folder,
   type Layout,
   type Notebook,
@@ -123,9 +124,10 @@ export function createLibraryStorage(records: RecordStore): LibraryStorage {
     async readLibrary() {
       const shards = await records.readRecords(SHARD_KEY_PREFIX, shardSchema);
       const metadata = await records.readRecord(METADATA_KEY, metadataSchema);
+      // Sorted once here, so that building the tree after each edit rarely has to sort.
       storedLayout = putRecords(EMPTY_LAYOUT, {
-        folders: shards.flatMap(shard => shard.folders),
-        notebooks: shards.flatMap(shard => shard.notebooks),
+        folders: sortBySortIndex(shards.flatMap(shard => shard.folders)),
+        notebooks: sortBySortIndex(shards.flatMap(shard => shard.notebooks)),
       });
       storedMetadataJson = JSON.stringify(metadata);
       return { layout: detachOrphans(storedLayout), metadata };

@@ -1,5 +1,5 @@
 import {
-  compareSortIndex,
+  sortBySortIndex,
   type Folder,
   type FolderTint,
   type Layout,
@@ -52,7 +52,7 @@ function groupByParent<Item extends Folder | Notebook>(
       groups.set(parentId, [item]);
     }
   });
-  groups.forEach(group => group.sort(compareSortIndex));
+  groups.forEach(sortBySortIndex);
   return groups;
 }
 

@@ -1,4 +1,4 @@
-import { compareSortIndex, type Folder, type Layout, type Notebook } from './layout';
+import { sortBySortIndex, type Folder, type Layout, type Notebook } from './layout';
 
 /** Below this gap, repeated halving would soon exhaust floating-point precision. */
 const MIN_SORT_INDEX_GAP = 1e-6;
@@ -19,7 +19,7 @@ function listSorted<Value extends Item>(
       matches.push(item);
     }
   });
-  return matches.sort(compareSortIndex);
+  return sortBySortIndex(matches);
 }
 
 /** Includes archived folders. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { HeaderButton, HeaderCapsule } from '../../components/HeaderButton';
@@ -15,6 +15,9 @@ import { buildSortItems } from './buildSortItems';
 import { useCommands } from './useCommands';
 import { openSheet, useViewState, useViewStore } from './viewStore';
 
+/** With large text, the filter wraps to its own line instead of squeezing the field. */
+const MIN_SEARCH_WIDTH = 150;
+
 const FilterRow = styled(Row)<{ $isScrolled: boolean }>`
   flex-wrap: wrap;
   padding: 0px ${layout.screenMargin}px 6px;
@@ -25,7 +28,6 @@ const FilterRow = styled(Row)<{ $isScrolled: boolean }>`
 
 const Search = styled(SearchField)`
   flex: 1;
-  min-width: 150px;
 `;
 
 const ArchiveChip = styled(Button)`
@@ -35,11 +37,13 @@ const ArchiveChip = styled(Button)`
 function FilterBar({ isScrolled }: { isScrolled: boolean }): ReactElement {
   const { t } = useTranslation();
   const view = useViewStore();
+  const { fontScale } = useWindowDimensions();
   const query = useViewState(state => state.query);
   const isArchive = useViewState(state => state.isArchive);
   return (
     <FilterRow $gap={8} $isScrolled={isScrolled}>
       <Search
+        style={{ minWidth: MIN_SEARCH_WIDTH * fontScale }}
         value={query}
         placeholder={t(isArchive ? 'library.searchArchive' : 'library.search')}
         onChangeText={text => view.setState({ query: text })}

@@ -6,7 +6,7 @@ import { useViewState, useViewStore } from './viewStore';
 
 /** Lets the rows of a folder that was just opened be measured first. */
 const REVEAL_DELAY_MS = 100;
-const REVEAL_VIEW_POSITION = 0.4;
+const REVEAL_VIEW_POSITION = 0.6;
 
 interface ListScroll {
   listRef: RefObject<FlatList<LibraryRow> | null>;

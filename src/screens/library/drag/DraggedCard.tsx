@@ -20,7 +20,7 @@ export function DraggedCard({ row }: { row: ItemRow }): ReactElement {
   const text = useItemText(row);
   return (
     <Card elevation="high" radius={radii.draggedRow}>
-      <ItemContent row={row} text={text} />
+      <ItemContent row={row} text={text} maxLineCount={1} />
       <Icon name="reorder-two-outline" color="textSubtle" />
     </Card>
   );

@@ -14,8 +14,14 @@ const TextColumn = styled(Fill)<{ $isTall: boolean }>`
   padding: 6px 0px;
 `;
 
+interface ItemContentProps {
+  row: ItemRow;
+  text: ItemText;
+  maxLineCount?: number;
+}
+
 /** The icon and text of a folder or notebook, for a horizontal container. */
-export function ItemContent({ row, text }: { row: ItemRow; text: ItemText }): ReactElement {
+export function ItemContent({ row, text, maxLineCount = 2 }: ItemContentProps): ReactElement {
   const folderWeight = row.depth === 0 ? '600' : '500';
   return (
     <>
@@ -27,11 +33,11 @@ export function ItemContent({ row, text }: { row: ItemRow; text: ItemText }): Re
         <Tile emoji={row.notebook.emoji} />
       )}
       <TextColumn $isTall={text.detail !== null}>
-        <AppText weight={row.kind === 'folder' ? folderWeight : '400'} numberOfLines={2}>
+        <AppText weight={row.kind === 'folder' ? folderWeight : '400'} numberOfLines={maxLineCount}>
           {text.title}
         </AppText>
         {text.detail !== null && (
-          <AppText variant="footnote" color="textSubtle" numberOfLines={2}>
+          <AppText variant="footnote" color="textSubtle" numberOfLines={maxLineCount}>
             {text.detail}
           </AppText>
         )}
