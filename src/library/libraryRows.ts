@@ -2,7 +2,6 @@ import type { Folder, FolderTint, ItemRef, Notebook } from './layout';
 import {
   findFolderNode,
   isNotebookInArchive,
-  listNotebooks,
   type FolderNode,
   type LibraryTree,
 } from './libraryTree';
@@ -177,12 +176,14 @@ export function buildLibraryRows(
 
 /** Returns the pinned items outside the archive, by name. */
 export function buildPinnedRows(tree: LibraryTree): ItemRow[] {
-  const folderRows = [...tree.folderNodes.values()]
-    .filter(node => node.folder.pinned && !node.isInArchive)
-    .map(node => ({ name: node.folder.name, row: buildFolderRow(node, 0, false) }));
-  const notebookRows = listNotebooks(tree)
-    .filter(notebook => notebook.pinned)
-    .map(notebook => ({ name: notebook.title, row: buildNotebookRow(notebook, 0, null) }));
+  const folderRows = tree.pinnedFolders.map(node => ({
+    name: node.folder.name,
+    row: buildFolderRow(node, 0, false),
+  }));
+  const notebookRows = tree.pinnedNotebooks.map(notebook => ({
+    name: notebook.title,
+    row: buildNotebookRow(notebook, 0, null),
+  }));
   return [...folderRows, ...notebookRows]
     .map(({ name, row }) => ({ sortKey: normalizeSearchText(name), row }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))

@@ -31,6 +31,9 @@ export interface LibraryTree extends TreeNode {
   folderNodes: ReadonlyMap<string, FolderNode>;
   archivedFolders: FolderNode[];
   archivedNotebooks: Notebook[];
+  /** Without the archive. */
+  pinnedFolders: FolderNode[];
+  pinnedNotebooks: Notebook[];
   /** Includes the archive. */
   totalNotebookCount: number;
   /** Both searches include the archive. */
@@ -62,6 +65,8 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
   const folderNodes = new Map<string, FolderNode>();
   const archivedFolders: FolderNode[] = [];
   const archivedNotebooks: Notebook[] = [];
+  const pinnedFolders: FolderNode[] = [];
+  const pinnedNotebooks: Notebook[] = [];
   const allNotebooks: Notebook[] = [];
 
   function addChildren(node: TreeNode, parent: FolderNode | null): void {
@@ -70,9 +75,13 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
       (folder.archived ? archivedFolders : node.subfolders).push(buildFolderNode(folder, parent));
     });
     notebooksByParent.get(parentId)?.forEach(notebook => {
-      if (!notebook.isMissing) {
-        (notebook.archived ? archivedNotebooks : node.notebooks).push(notebook);
-        allNotebooks.push(notebook);
+      if (notebook.isMissing) {
+        return;
+      }
+      allNotebooks.push(notebook);
+      (notebook.archived ? archivedNotebooks : node.notebooks).push(notebook);
+      if (notebook.pinned && !notebook.archived && !parent?.isInArchive) {
+        pinnedNotebooks.push(notebook);
       }
     });
   }
@@ -88,6 +97,9 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
       notebookCount: 0,
     };
     folderNodes.set(folder.id, node);
+    if (folder.pinned && !node.isInArchive) {
+      pinnedFolders.push(node);
+    }
     addChildren(node, node);
     node.notebookCount = node.subfolders.reduce(
       (count, subfolder) => count + subfolder.notebookCount,
@@ -103,6 +115,8 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
     folderNodes,
     archivedFolders,
     archivedNotebooks,
+    pinnedFolders,
+    pinnedNotebooks,
     totalNotebookCount: allNotebooks.length,
     searchFolders: createSearch(
       () => [...folderNodes.values()],

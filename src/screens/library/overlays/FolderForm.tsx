@@ -12,9 +12,11 @@ import type { FolderInput } from '../../../library/layoutEdits';
 import { layout, radii } from '../../../theme/tokens';
 import { FolderIcon } from '../../shared/FolderIcon';
 
+/** The negative margin fits six full-size targets on a 320-point screen. */
 const Swatches = styled(Row)`
   flex-wrap: wrap;
-  justify-content: space-between;
+  justify-content: space-evenly;
+  margin: 0px -12px;
 `;
 
 const Swatch = styled(Touchable)<{ $isSelected: boolean }>`
