@@ -184,14 +184,23 @@ test.describe('student account', () => {
   });
 });
 
-test('a drag to the edge scrolls to a folder that was off the screen', async ({ page, app }) => {
+test('a drag to the edge scrolls to a folder that was off the screen', async ({
+  page,
+  app,
+  provider,
+}) => {
+  const { notebooks } = provider.database.getAccount('large');
+  const { title } = [...notebooks].sort((a, b) => b.lastViewedAt - a.lastViewedAt)[60]!;
   await app.signIn('large');
   await createFolders(page, ['Thesis']);
   const { y: firstFolderY } = await getCenter(getRow(page, 'Thesis'));
+  // This far down, the dragged row's cell is unmounted before the list reaches its top.
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 1200);
-  await expect.poll(async () => (await listRowTitles(page)).length).toBeGreaterThan(30);
-  const start = await liftRow(page, (await listRowTitles(page))[25]!);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(getRow(page, title)).toBeAttached({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  const start = await liftRow(page, title);
   await expect(getRow(page, 'Thesis')).not.toBeInViewport();
 
   await page.mouse.move(start.x, 60, { steps: 8 });
