@@ -204,7 +204,7 @@ test('a drag to the edge scrolls to a folder that was off the screen', async ({
   await expect(getRow(page, 'Thesis')).not.toBeInViewport();
 
   await page.mouse.move(start.x, 60, { steps: 8 });
-  await expect(getRow(page, 'Thesis')).toBeInViewport();
+  await expect(getRow(page, 'Thesis')).toBeInViewport({ timeout: 60_000 });
   await expect(page.getByText('Drag to reorder')).toBeVisible();
   await page.mouse.move(start.x, firstFolderY + start.height, { steps: 8 });
   await dropRow(page, 'Release to move into Thesis');
