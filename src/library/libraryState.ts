@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { ProviderErrorCode } from '../api/providerError';
 import type { AccountLimits } from '../api/providerTypes';
 import { EMPTY_LAYOUT, type Layout } from './layout';
 import { buildLibraryTree, type LibraryTree } from './libraryTree';
@@ -21,6 +22,8 @@ export interface LibraryState extends Layout, LibraryMetadata {
   tree: LibraryTree;
   isLoaded: boolean;
   refreshStatus: 'idle' | 'refreshing' | 'failed';
+  /** The provider's reason while `refreshStatus` is `failed`. */
+  refreshErrorCode: ProviderErrorCode | null;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
@@ -40,5 +43,6 @@ export function createInitialState(): LibraryState {
     lastSyncedAt: null,
     isLoaded: false,
     refreshStatus: 'idle',
+    refreshErrorCode: null,
   };
 }

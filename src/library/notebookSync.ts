@@ -1,3 +1,4 @@
+import { ProviderError } from '../api/providerError';
 import type { ProviderClient, RemoteNotebook } from '../api/providerTypes';
 import type { Clock } from '../platform/clock';
 import { putRecords, type Layout } from './layout';
@@ -5,7 +6,7 @@ import { deriveLayoutState, type LibraryStore } from './libraryState';
 import { mergeNotebookList, mergeRemoteNotebooks } from './notebookCache';
 
 export interface NotebookSync {
-  /** Never rejects: a failure sets `refreshStatus` alone. Concurrent calls share one request. */
+  /** Never rejects: a failure only sets the refresh status. Concurrent calls share one request. */
   refresh(): Promise<void>;
   /** Updates the cache from a notebook that was just read or created. */
   applyRemoteNotebook(notebook: RemoteNotebook): void;
@@ -41,15 +42,16 @@ export function createNotebookSync({ clock, provider, store }: NotebookSyncOptio
 
   async function refreshNotebooks(): Promise<void> {
     newerRemoteIds.clear();
-    store.setState({ refreshStatus: 'refreshing' });
+    store.setState({ refreshStatus: 'refreshing', refreshErrorCode: null });
     try {
       const remoteNotebooks = await provider.listNotebooks();
       remoteNotebooks.forEach(storeSourceUrls);
       // The list is merged into the current state, which has the edits made during the request.
       commitLayout(mergeNotebookList(store.getState(), remoteNotebooks, newerRemoteIds));
       store.setState({ refreshStatus: 'idle', lastSyncedAt: clock.getTime() });
-    } catch {
-      store.setState({ refreshStatus: 'failed' });
+    } catch (error) {
+      const refreshErrorCode = error instanceof ProviderError ? error.code : null;
+      store.setState({ refreshStatus: 'failed', refreshErrorCode });
     }
   }
 

@@ -77,6 +77,21 @@ describe('states', () => {
     expect(listRowTitles()).toEqual(TITLES);
   });
 
+  test('a first load in a blocked region names the cause', async () => {
+    const services = createServices();
+    services.fakeProvider.queueFault({ fault: 'regionBlock', operations: ['listNotebooks'] });
+    await renderLibrary({ services });
+    expect(screen.getByText('Gemini Notebook isn’t available here')).toBeOnTheScreen();
+  });
+
+  test('a refresh after a protocol change asks for an update', async () => {
+    const { services } = await renderLibrary();
+    services.fakeProvider.queueFault({ fault: 'protocolChange', operations: ['listNotebooks'] });
+    chooseHeaderAction('Refresh');
+    await advanceTime(services);
+    expect(screen.getByText('Sheaf needs an update')).toBeOnTheScreen();
+  });
+
   test('pull to refresh shows a new notebook', async () => {
     const { services } = await renderLibrary();
     services.fakeProvider.database.addNotebook('student', { title: 'New' });

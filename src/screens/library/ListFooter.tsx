@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useRefreshProblem } from '../shared/useRefreshProblem';
 import { useConnection } from './useConnection';
 import { useLibraryState } from './useLibraryState';
 import { useViewState, useViewStore } from './viewStore';
@@ -61,6 +62,7 @@ function ArchiveFooter({ hasRows }: { hasRows: boolean }): ReactElement {
 function UncachedList({ onRefresh }: { onRefresh: () => void }): ReactElement {
   const { t } = useTranslation();
   const connection = useConnection();
+  const problem = useRefreshProblem();
   const hasFailed = useLibraryState(state => state.refreshStatus === 'failed');
   if (connection === 'ready' && hasFailed) {
     return (
@@ -68,6 +70,7 @@ function UncachedList({ onRefresh }: { onRefresh: () => void }): ReactElement {
         icon="alert-circle-outline"
         title={t('library.states.loadFailed')}
         message={t('library.states.loadFailedMessage')}
+        {...problem}
       >
         <Button
           label={t('common.retry')}

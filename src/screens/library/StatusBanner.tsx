@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { useShowSignIn } from '../../context/SignInContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import { layout } from '../../theme/tokens';
+import { useRefreshProblem } from '../shared/useRefreshProblem';
 import { useConnection } from './useConnection';
 import { useLibraryState } from './useLibraryState';
 
@@ -18,6 +19,7 @@ export function StatusBanner({ onRetry }: { onRetry: () => void }): ReactElement
   const { formatTimeOrDay } = useFormatters();
   const connection = useConnection();
   const showSignIn = useShowSignIn();
+  const problem = useRefreshProblem();
   const staleSince = useLibraryState(state =>
     state.refreshStatus === 'failed' ? state.lastSyncedAt : null,
   );
@@ -48,6 +50,7 @@ export function StatusBanner({ onRetry }: { onRetry: () => void }): ReactElement
         tone="warning"
         title={t('library.banners.refreshFailed')}
         message={t('library.banners.refreshFailedMessage', { time: formatTimeOrDay(staleSince) })}
+        {...problem}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
     );

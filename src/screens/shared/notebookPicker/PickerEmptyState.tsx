@@ -6,12 +6,14 @@ import { EmptyState } from '../../../components/EmptyState';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { useWorkspace } from '../../../context/RuntimeContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRefreshProblem } from '../useRefreshProblem';
 
 /** Explains why the picker has no rows for `query`. */
 export function PickerEmptyState({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const { library } = useWorkspace();
   const isOnline = useIsOnline();
+  const problem = useRefreshProblem();
   const { lastSyncedAt, refreshStatus, tree } = useStore(library.store);
 
   if (lastSyncedAt === null && !isOnline) {
@@ -25,7 +27,7 @@ export function PickerEmptyState({ query }: { query: string }): ReactElement {
   }
   if (lastSyncedAt === null && refreshStatus === 'failed') {
     return (
-      <EmptyState icon="alert-circle-outline" title={t('picker.loadFailed')}>
+      <EmptyState icon="alert-circle-outline" title={t('picker.loadFailed')} {...problem}>
         <Button label={t('common.retry')} size="medium" onPress={library.refresh} />
       </EmptyState>
     );
