@@ -11,13 +11,13 @@ const CONTENT_TYPES: Record<string, string> = {
   '.svg': 'image/svg+xml',
 };
 
-/** Playwright's global setup. It builds for development, so that React reports its errors. */
-export default async function buildPreviewBundle() {
-  process.env.NODE_ENV = 'development';
+export async function buildPreviewBundle(mode: 'development' | 'production') {
+  process.env.NODE_ENV = mode;
   const { build, mergeConfig } = await import('vite');
   await build(
     mergeConfig(VITE_CONFIG, {
-      mode: 'development',
+      mode,
+      define: { __DEV__: String(mode === 'development') },
       logLevel: 'error',
       build: {
         outDir: BUNDLE_DIRECTORY,
@@ -27,6 +27,11 @@ export default async function buildPreviewBundle() {
       },
     }),
   );
+}
+
+/** Playwright's global setup. It builds for development, so that React reports its errors. */
+export default function buildTestBundle() {
+  return buildPreviewBundle('development');
 }
 
 export async function servePreviewBundle(request: IncomingMessage, response: ServerResponse) {
