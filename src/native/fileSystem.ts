@@ -102,9 +102,6 @@ export function createFileSystem(options: FileSystemOptions): FileSystem {
         await fs.cp(absolutePath, resolvePath(destinationPath));
       }),
 
-    copyRange: (sourcePath, destinationPath, offset, byteCount) =>
-      writeSlice(sourcePath, resolvePath(destinationPath), offset, byteCount),
-
     getFileSize: path => runFileOperation(path, () => getFileSize(path)),
     hashFile: path => accessSourceFile(path, absolutePath => fs.hash(absolutePath, 'sha256')),
     listDirectory: path => runFileOperation(path, () => listChildNames(fs, resolvePath(path))),

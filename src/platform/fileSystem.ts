@@ -21,13 +21,6 @@ export interface FileSystem {
   readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Copies without passing the bytes through JavaScript. */
-  copyRange(
-    sourcePath: string,
-    destinationPath: string,
-    offset: number,
-    byteCount: number,
-  ): Promise<void>;
   /** Returns `null` if there is no such file. */
   getFileSize(path: string): Promise<number | null>;
   /** Returns the SHA-256 digest in lower-case hexadecimal. */

@@ -43,11 +43,6 @@ export class FakeFileSystem implements FileSystem {
     await this.storeFile(destinationPath, this.getBytes(sourcePath));
   }
 
-  async copyRange(sourcePath: string, destinationPath: string, offset: number, byteCount: number) {
-    const bytes = this.getBytes(sourcePath).subarray(offset, offset + byteCount);
-    await this.storeFile(destinationPath, bytes);
-  }
-
   async getFileSize(path: string) {
     return this.files.get(path)?.length ?? null;
   }
