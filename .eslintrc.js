@@ -78,7 +78,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', '/screenshots/', '/test-results/'],
+  ignorePatterns: ['android/', 'ios/', '/build/', '/screenshots/', '/test-results/'],
   settings: {
     'import/extensions': ['.ts', '.tsx'],
     'import/ignore': ['node_modules'],
