@@ -456,6 +456,7 @@ export const es: Translation = {
       signedOut_one: '{{count, number}} fuente se enviará cuando inicies sesión.',
       signedOut_other: '{{count, number}} fuentes se enviarán cuando inicies sesión.',
       signIn: 'Iniciar sesión',
+      rateLimited: 'El envío continuará en {{countdown}}.',
       reconnectedTitle: 'Tienes conexión',
       reconnected_one: '{{count, number}} fuente falló antes por falta de conexión.',
       reconnected_other: '{{count, number}} fuentes fallaron antes por falta de conexión.',

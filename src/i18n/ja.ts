@@ -440,6 +440,7 @@ export const ja: TranslationWithoutSingulars = {
       signedOutTitle: 'ログアウトしています',
       signedOut_other: 'ログインすると{{count, number}}件のソースを送信します。',
       signIn: 'ログイン',
+      rateLimited: '{{countdown}}後に送信を再開します。',
       reconnectedTitle: 'オンラインです',
       reconnected_other: '{{count, number}}件のソースが接続できずに失敗しました。',
       retryNow: '今すぐ再試行',

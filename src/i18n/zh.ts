@@ -429,6 +429,7 @@ export const zh: TranslationWithoutSingulars = {
       signedOutTitle: '你已退出登录',
       signedOut_other: '登录后将发送 {{count, number}} 个来源。',
       signIn: '登录',
+      rateLimited: '将在 {{countdown}} 后继续发送。',
       reconnectedTitle: '你已联网',
       reconnected_other: '此前有 {{count, number}} 个来源因无法连接而失败。',
       retryNow: '立即重试',

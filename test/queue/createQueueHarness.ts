@@ -166,6 +166,10 @@ export async function createQueueHarness(options: HarnessOptions = {}) {
       services.networkMonitor.setStatus({ isOnline });
       await flushPromises();
     },
+    /** Unix time passes, while monotonic time and timers stop. */
+    sleepDevice(durationMs: number) {
+      clock.startTime += durationMs;
+    },
     async signInAgain() {
       await signIn(services, harness.account, ACCOUNT_ID);
       await flushPromises();

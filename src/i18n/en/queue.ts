@@ -26,6 +26,7 @@ export const queue = {
     signedOut_one: '{{count, number}} source will send after you sign in.',
     signedOut_other: '{{count, number}} sources will send after you sign in.',
     signIn: 'Sign in',
+    rateLimited: 'Sending continues in {{countdown}}.',
     reconnectedTitle: 'You’re online',
     reconnected_one: '{{count, number}} source couldn’t connect earlier.',
     reconnected_other: '{{count, number}} sources couldn’t connect earlier.',

@@ -37,6 +37,7 @@ export function createImportQueue(options: QueueOptions): ImportQueue {
     isLoaded: false,
     jobs: {},
     stepProgress: {},
+    rateLimitPause: null,
     conditions: readConditions(options),
   }));
   const stopController = new AbortController();
@@ -55,7 +56,7 @@ export function createImportQueue(options: QueueOptions): ImportQueue {
     }
   }
 
-  /** Timers and monotonic time can stop while the app is suspended, so neither shows its length. */
+  /** The user may have changed a notebook in another app, and timers may have been suspended. */
   function handleLifecycleChange(): void {
     notebookReader.expireSnapshots();
     scheduler.requestPass();
@@ -84,7 +85,7 @@ export function createImportQueue(options: QueueOptions): ImportQueue {
         services.networkMonitor.subscribe(refreshConditions),
         accountStore.subscribe(refreshConditions),
         services.appLifecycle.subscribe(handleLifecycleChange),
-        jobStore.subscribe(scheduler.requestPass),
+        jobStore.subscribe(scheduler.handleJobChange),
         subscribeToFinishedJobs(removeChunkFiles),
       ];
       refreshConditions();

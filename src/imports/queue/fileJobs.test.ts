@@ -182,6 +182,22 @@ describe('the provider', () => {
     expect(harness.getJob(jobId).state).toBe('done');
   });
 
+  test('refuses the title: the job still finishes', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.queueFault({ fault: 'status3', operations: ['renameSource'] });
+    const jobId = await harness.sendFile('notes.txt', 'Notes', { title: 'My notes' });
+    await harness.clock.advanceTime(60_000);
+    expect(harness.getJob(jobId).state).toBe('done');
+  });
+
+  test('processes for 15 min: the notebook is read at most 45 times', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.processingDelayMs = 900_000;
+    await harness.sendFile('notes.txt', 'Notes');
+    await harness.clock.advanceTime(900_000);
+    expect(harness.fakeProvider.countRequests('getNotebook')).toBeLessThanOrEqual(45);
+  });
+
   test('processes for over 15 min: the job fails, and Retry does not upload again', async () => {
     const harness = await createQueueHarness();
     harness.fakeProvider.processingDelayMs = 1_000_000;

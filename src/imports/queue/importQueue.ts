@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../platform/deviceServices';
 import type { Job, JobContent, JobInput } from './job';
+import type { Delay } from './retryPolicy';
 
 /** What jobs can be waiting for. The object is replaced only when a value changes. */
 export interface QueueConditions {
@@ -17,6 +18,8 @@ export interface QueueState {
   /** Progress of each job's running split or upload, from 0 to 1. It is never stored. */
   stepProgress: Record<string, number>;
   conditions: QueueConditions;
+  /** The latest `Retry-After` of a rate limit. No job contacts the provider while it lasts. */
+  rateLimitPause: Delay | null;
 }
 
 export interface Duplicate {

@@ -55,7 +55,10 @@ const chunkStateSchema = z.enum([
   'pending',
   /** An add is in flight, or its outcome is unknown. */
   'adding',
-  /** An add had an unknown outcome, and a later read showed that it had not committed. */
+  /**
+   * A write had an unknown outcome, and a later read did not show it or was refused. The notebook
+   * is read again before a resend. With `uploadedRemoteSourceId`, the write was a file's bytes.
+   */
   'absent',
   /** An add had an unknown outcome, and the notebook is ambiguous. The user decides. */
   'unconfirmed',

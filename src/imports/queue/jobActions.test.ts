@@ -6,6 +6,7 @@ import {
   THREE_PARAGRAPHS,
 } from '../../../test/queue/createQueueHarness';
 import { flushPromises } from '../../../test/fakes/FakeClock';
+import { DEFAULT_CHUNK_LIMITS } from '../../settings/chunkLimits';
 import { ProRequiredError } from '../../billing/planLimits';
 
 const LONG_WAIT_MS = 3_600_000;
@@ -90,6 +91,14 @@ describe('retry', () => {
     const { harness, jobId } = await createPartlySentJob();
     await harness.queue.retryJobs([jobId]);
     await flushPromises();
+    expect(harness.getTexts().join('')).toBe(THREE_PARAGRAPHS);
+  });
+
+  test('keeps the split of a job with an arrived part when the limits have changed', async () => {
+    const { harness, jobId } = await createPartlySentJob();
+    harness.settings.chunkLimits = DEFAULT_CHUNK_LIMITS;
+    await harness.queue.retryJobs([jobId]);
+    await harness.clock.advanceTime(3_600_000);
     expect(harness.getTexts().join('')).toBe(THREE_PARAGRAPHS);
   });
 

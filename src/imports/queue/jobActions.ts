@@ -3,6 +3,7 @@ import type { Job } from './job';
 import {
   cancelJob,
   changeChunk,
+  changeChunkLimits,
   changeNotebook,
   convertToLinkSource,
   restartJob,
@@ -32,20 +33,23 @@ function answerUnconfirmedChunk(job: Job, hasArrived: boolean): Job {
 
 /** What the user can do with existing jobs. No action forgets an unresolved write. */
 export function createJobActions(queue: QueueContext, scheduler: Scheduler): JobActions {
-  const { services, store, jobStore, jobFiles } = queue;
+  const { services, store, jobStore, jobFiles, notebookReader } = queue;
 
   async function restartJobs(
     jobIds: string[],
     isAllowed: (job: Job) => boolean,
     changeJob: JobUpdater = job => job,
   ): Promise<void> {
+    // The user may just have freed a slot, or received edit access.
+    notebookReader.expireSnapshots();
+    // `null` after Pro has ended: a job then keeps its own limits.
+    const chunkLimits = getPlanChunkLimits(queue);
     await jobStore.updateJobs(jobIds, job => {
       if (job.isDeleted || !isAllowed(job)) {
         return job;
       }
-      // A job that still needs splitting takes the current limits, and keeps its own after Pro ends.
-      const planChunkLimits = job.chunks.length === 0 ? getPlanChunkLimits(queue) : null;
-      return restartJob({ ...changeJob(job), chunkLimits: planChunkLimits ?? job.chunkLimits });
+      const changedJob = changeJob(job);
+      return restartJob(chunkLimits ? changeChunkLimits(changedJob, chunkLimits) : changedJob);
     });
     scheduler.clearDelays(jobIds);
   }

@@ -2,6 +2,7 @@ import { BYTES_PER_MEGABYTE } from '../../settings/chunkLimits';
 import type { QueueConditions } from './importQueue';
 import type { Job, JobErrorCode } from './job';
 import { countArrivedChunks, hasChunkArrived, mayChunkHaveArrived } from './jobRules';
+import type { Delay } from './retryPolicy';
 
 /** With the Wi-Fi setting on, a larger file waits for Wi-Fi. */
 export const WIFI_HOLD_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
@@ -10,8 +11,8 @@ export type WaitReason = 'waitingForNetwork' | 'waitingForSignIn' | 'waitingForW
 
 export type JobActivity =
   | { kind: 'queued' | WaitReason }
-  /** `retryNumber` starts at 1. `dueAt` is Unix time. */
-  | { kind: 'waitingForRetry'; retryNumber: number; dueAt: number }
+  /** `retryNumber` starts at 1. */
+  | { kind: 'waitingForRetry'; retryNumber: number; delay: Delay }
   /** `verifying`: finding out whether an add arrived. `processing`: the provider has all chunks. */
   | { kind: 'preparing' | 'splitting' | 'uploading' | 'verifying' | 'processing' }
   | { kind: 'done' }
@@ -48,7 +49,7 @@ function getActiveJobActivity(job: Job, conditions: QueueConditions): JobActivit
     return { kind: waitReason };
   }
   if (job.retry !== null) {
-    return { kind: 'waitingForRetry', retryNumber: job.attempts, dueAt: job.retry.dueAt };
+    return { kind: 'waitingForRetry', retryNumber: job.attempts, delay: job.retry };
   }
   switch (job.state) {
     case 'converting':

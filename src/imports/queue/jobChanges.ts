@@ -1,4 +1,6 @@
 /** Pure changes of a job's record. */
+import { shallow } from 'zustand/vanilla/shallow';
+import type { ChunkLimits } from '../../settings/chunkLimits';
 import type { PreparedChunk } from '../files/prepareFile';
 import type { Chunk, Job, JobErrorCode } from './job';
 import type { JobFailure } from './jobFailure';
@@ -44,6 +46,15 @@ export function restartJob(job: Job): Job {
   return { ...job, ...CLEARED_FAILURE_FIELDS, state: 'queued', interruptedSplitCount: 0 };
 }
 
+/** Applies `chunkLimits`, unless a part under the job's own limits may be in some notebook. */
+export function changeChunkLimits(job: Job, chunkLimits: ChunkLimits): Job {
+  const chunks = [job.chunks, ...Object.values(job.formerChunks)].flat();
+  const isUnsent = !job.isLinkSource && chunks.every(({ state }) => state === 'pending');
+  return isUnsent && !shallow(chunkLimits, job.chunkLimits)
+    ? { ...job, chunkLimits, chunks: [] }
+    : job;
+}
+
 export function failJob(job: Job, errorCode: JobErrorCode, time: number): Job {
   return { ...job, state: 'failed', errorCode, retry: null, finishedAt: time };
 }
@@ -73,25 +84,25 @@ export function finishIfReady(job: Job, time: number): Job {
 }
 
 /**
- * Records what the notebook shows of a chunk. Its arrival resets the attempts, and revives a job
- * that ran out of them. A cancelled job stays cancelled.
+ * Records what the notebook shows of a chunk. Its arrival resets the attempts, and continues a job
+ * that has failed. A cancelled job stays cancelled.
  */
 export function recordChunk(job: Job, index: number, change: Partial<Chunk>, time: number): Job {
   const changedJob = changeChunk(job, index, change);
   const hasArrived = countArrivedChunks(changedJob) > countArrivedChunks(job);
-  if (!hasArrived || !(isJobActive(job) || isTemporaryError(job.errorCode))) {
+  if (!hasArrived || job.state === 'cancelled') {
     return changedJob;
   }
   return finishIfReady({ ...changedJob, ...CLEARED_FAILURE_FIELDS, state: 'uploading' }, time);
 }
 
-/** Stops looking for the results of writes, because the notebook can no longer be reached. */
+/** Stops reading a notebook that refuses reads, so that the job can move to another. */
 export function abandonUnresolvedChunks(job: Job): Job {
   const chunks = job.chunks.map((chunk): Chunk => {
     switch (chunk.state) {
       case 'adding':
-        return { ...chunk, state: 'absent' };
       case 'transferring':
+        return { ...chunk, state: 'absent' };
       case 'deleting':
         return { ...chunk, ...UNSENT_CHUNK_FIELDS };
       default:

@@ -31,6 +31,8 @@ export interface JobStore {
   getJob(jobId: string): Job | undefined;
   /** Oldest first. Unlike `QueueState.jobs`, it includes deleted jobs that are still stored. */
   listJobs(): Job[];
+  /** The unfinished jobs with a chunk that is not `pending`. It is short also in a large batch. */
+  listStartedJobs(): Job[];
   listInvalidJobIds(): Promise<string[]>;
   insertJobs(jobs: Job[]): Promise<void>;
   /** Writes one transaction. An id that has no job is skipped. */
@@ -43,6 +45,7 @@ export interface JobStore {
 export function createJobStore(records: RecordStore, store: StoreApi<QueueState>): JobStore {
   const runSerially = createSerialExecutor();
   const jobsById = new Map<string, Job>();
+  const startedJobsById = new Map<string, Job>();
   const listeners = new Set<(job: Job, previousJob: Job | undefined) => void>();
   let isWritable = false;
   let isClosed = false;
@@ -54,6 +57,11 @@ export function createJobStore(records: RecordStore, store: StoreApi<QueueState>
     const visibleJobs = { ...store.getState().jobs };
     for (const job of jobs) {
       jobsById.set(job.id, job);
+      if (job.state !== 'done' && job.chunks.some(({ state }) => state !== 'pending')) {
+        startedJobsById.set(job.id, job);
+      } else {
+        startedJobsById.delete(job.id);
+      }
       if (job.isDeleted) {
         delete visibleJobs[job.id];
       } else {
@@ -117,7 +125,10 @@ export function createJobStore(records: RecordStore, store: StoreApi<QueueState>
       const removedIds = new Set(storedIds);
       await writeJobs(changedJobs.filter(job => !removedIds.has(job.id)));
       await runWrite(() => records.removeRecords(storedIds.map(jobId => JOB_KEY_PREFIX + jobId)));
-      storedIds.forEach(jobId => jobsById.delete(jobId));
+      for (const jobId of storedIds) {
+        jobsById.delete(jobId);
+        startedJobsById.delete(jobId);
+      }
     }
   }
 
@@ -137,6 +148,7 @@ export function createJobStore(records: RecordStore, store: StoreApi<QueueState>
     },
     getJob: jobId => jobsById.get(jobId),
     listJobs,
+    listStartedJobs: () => [...startedJobsById.values()],
     listInvalidJobIds: async () =>
       (await records.listInvalidKeys(JOB_KEY_PREFIX)).map(key => key.slice(JOB_KEY_PREFIX.length)),
     insertJobs: jobs => runSerially(() => writeJobs(jobs)),

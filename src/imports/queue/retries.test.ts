@@ -51,7 +51,7 @@ describe('a temporary failure', () => {
     expect(harness.getActivity(jobId)).toEqual({
       kind: 'waitingForRetry',
       retryNumber: 2,
-      dueAt: harness.clock.getTime() + 60_000,
+      delay: { dueAt: harness.clock.getTime() + 60_000, delayMs: 60_000 },
     });
   });
 
@@ -116,6 +116,16 @@ describe('Retry-After', () => {
     await harness.sendText();
     await harness.clock.advanceTime(60_000);
     expect(addTimes).toEqual([0, 45_000]);
+  });
+
+  test('counts the time that the phone slept', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.queueFault({ fault: 'http429', retryAfterSeconds: 3_600 });
+    const jobId = await harness.sendText();
+    harness.sleepDevice(3_600_000);
+    harness.services.appLifecycle.setForeground(true);
+    await flushPromises();
+    expect(harness.getJob(jobId).state).toBe('done');
   });
 
   test('is limited to one day', async () => {

@@ -3,7 +3,7 @@ import type { Job } from './job';
 import { getWaitReason, isHeldForWifi } from './jobActivity';
 import { isJobRunning } from './jobStates';
 import type { QueueContext } from './queueContext';
-import { getPollDelayMs, LATE_COMMIT_WINDOW_MS } from './retryPolicy';
+import { getPollDelayMs, getRemainingDelayMs, LATE_COMMIT_WINDOW_MS } from './retryPolicy';
 import { listUnresolvedAddKeys } from './sourceMatching';
 import { createStepLimiter } from './stepLimiter';
 import { END_RETRY_WAIT_STEP, getNextStep, REQUEUE_STEP, type Step } from './steps/getNextStep';
@@ -14,11 +14,12 @@ import type { JobTiming } from './steps/step';
 export interface Scheduler {
   start(): void;
   stop(): void;
-  /** Call when a job or a condition has changed. Calls in one tick share one pass. */
+  /** Calls in one tick share one pass. */
   requestPass(): void;
   abortSteps(jobIds: string[]): void;
   /** Ends the jobs' polling and error delays. It does not shorten a wait that the job stores. */
   clearDelays(jobIds: string[]): void;
+  handleJobChange(job: Job): void;
   handleConditionChange(): void;
 }
 
@@ -32,9 +33,11 @@ export function createScheduler(queue: QueueContext): Scheduler {
   const { services, store, jobStore } = queue;
   const { clock } = services;
   const launchedAt = clock.getMonotonicTime();
-  const limiter = createStepLimiter(clock, queue.maxConcurrentAdds);
+  const limiter = createStepLimiter(queue);
   const runs = new Map<string, StepRun>();
   const timings = new Map<string, JobTiming>();
+  // A record is replaced when it changes, and most records of a large batch wait unchanged.
+  const nextSteps = new WeakMap<Job, Step | null>();
   let isStarted = false;
   let isPassRequested = false;
   let cancelTimer: CancelTimer | null = null;
@@ -53,6 +56,15 @@ export function createScheduler(queue: QueueContext): Scheduler {
     return timing;
   }
 
+  function getCachedNextStep(job: Job): Step | null {
+    let step = nextSteps.get(job);
+    if (step === undefined) {
+      step = getNextStep(job);
+      nextSteps.set(job, step);
+    }
+    return step;
+  }
+
   function areConditionsMet(job: Job, { kind }: Step): boolean {
     const { conditions } = store.getState();
     return kind === 'resolve'
@@ -60,21 +72,14 @@ export function createScheduler(queue: QueueContext): Scheduler {
       : getWaitReason(job, conditions) === null;
   }
 
-  function getRetryWaitMs({ retry }: Job): number {
-    if (retry === null) {
-      return 0;
-    }
-    const waitMs = retry.dueAt - clock.getTime();
-    // A wait above the whole delay means that the user has set the clock back.
-    return waitMs > retry.delayMs ? 0 : waitMs;
-  }
-
   function getWaitMs(job: Job, step: Step): number {
     const { blockedUntil, pollCount, lastStepEndedAt } = getTiming(job.id);
-    const time = clock.getMonotonicTime();
     const pollAt = pollCount === 0 ? 0 : lastStepEndedAt + getPollDelayMs(pollCount - 1);
-    const startAt = Math.max(blockedUntil, pollAt, limiter.getPausedUntil(step));
-    return Math.max(startAt - time, getRetryWaitMs(job));
+    return Math.max(
+      Math.max(blockedUntil, pollAt) - clock.getMonotonicTime(),
+      getRemainingDelayMs(job.retry, clock.getTime()),
+      limiter.getPauseMs(step),
+    );
   }
 
   function canStartStep(step: Step, unresolvedAddKeys: Set<string>): boolean {
@@ -132,35 +137,33 @@ export function createScheduler(queue: QueueContext): Scheduler {
     return blockedMs > 0 ? { waitMs: blockedMs } : { step: REQUEUE_STEP };
   }
 
-  /** A failure leaves hidden records, which a later pass removes. */
-  function purgeDeletedJobs(): void {
-    const jobIds = jobStore
-      .listJobs()
-      .filter(job => job.isDeleted && !runs.has(job.id) && getNextStep(job) === null)
-      .map(job => job.id);
-    if (jobIds.length > 0) {
-      jobStore.removeJobs(jobIds).catch(() => undefined);
-    }
-  }
-
   function runPass(): void {
     isPassRequested = false;
     cancelTimer?.();
     if (!isStarted) {
       return;
     }
-    const jobs = jobStore.listJobs().filter(job => job.state !== 'done');
-    const unresolvedAddKeys = new Set(listUnresolvedAddKeys(jobs));
+    const unresolvedAddKeys = new Set(listUnresolvedAddKeys(jobStore.listStartedJobs()));
+    const removableJobIds: string[] = [];
     let nextPassDelayMs = Infinity;
-    for (const job of jobs.filter(({ id }) => !runs.has(id))) {
-      const nextStep = getNextStep(job);
+    for (const job of jobStore.listJobs()) {
+      if (runs.has(job.id)) {
+        continue;
+      }
+      const nextStep = getCachedNextStep(job);
       const plan = nextStep && planStep(job, nextStep, unresolvedAddKeys);
       if (plan?.step !== undefined) {
         startStep(job, plan.step);
+      } else if (plan?.waitMs !== undefined) {
+        nextPassDelayMs = Math.min(nextPassDelayMs, plan.waitMs);
+      } else if (nextStep === null && job.isDeleted) {
+        removableJobIds.push(job.id);
       }
-      nextPassDelayMs = Math.min(nextPassDelayMs, plan?.waitMs ?? Infinity);
     }
-    purgeDeletedJobs();
+    if (removableJobIds.length > 0) {
+      // A failure leaves hidden records, which a later pass removes.
+      jobStore.removeJobs(removableJobIds).catch(() => undefined);
+    }
     if (nextPassDelayMs !== Infinity) {
       cancelTimer = clock.setTimer(requestPass, Math.ceil(nextPassDelayMs));
     }
@@ -198,6 +201,12 @@ export function createScheduler(queue: QueueContext): Scheduler {
     requestPass,
     abortSteps,
     clearDelays,
+    handleJobChange(job) {
+      // A running step requests a pass when it ends.
+      if (!runs.has(job.id)) {
+        requestPass();
+      }
+    },
     handleConditionChange() {
       const { conditions } = store.getState();
       for (const run of runs.values()) {

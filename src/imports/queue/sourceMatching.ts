@@ -12,8 +12,9 @@ export type SourceMatch =
   /** None matches, but a new row of the same type could be the add under another title. */
   | { kind: 'unexplained' };
 
-const TEXT_SOURCE_TYPES: readonly SourceType[] = ['text', 'markdown', 'pending'];
-const LINK_SOURCE_TYPES: readonly SourceType[] = ['webPage', 'youtube', 'pending'];
+/** `other` is a type code that Sheaf does not know, which the provider could give to any add. */
+const TEXT_SOURCE_TYPES: readonly SourceType[] = ['text', 'markdown', 'pending', 'other'];
+const LINK_SOURCE_TYPES: readonly SourceType[] = ['webPage', 'youtube', 'pending', 'other'];
 
 export function getChunkTitle(job: Job, chunk: Chunk): string {
   return formatChunkTitle(job.title, chunk.index, job.chunks.length);

@@ -1,5 +1,6 @@
-import type { Clock } from '../../platform/clock';
 import type { JobFailure } from './jobFailure';
+import type { QueueContext } from './queueContext';
+import { getRemainingDelayMs, type Delay } from './retryPolicy';
 import type { Step } from './steps/getNextStep';
 
 const DEFAULT_MAX_CONCURRENT_ADDS = 4;
@@ -16,26 +17,27 @@ export interface StepLimiter {
   isAddKeyInUse(addKey: string): boolean;
   /** Returns the function that frees the slot. */
   acquireSlot(step: Step): () => void;
-  /** Returns the monotonic time before which `step` must not start. */
-  getPausedUntil(step: Step): number;
+  /** Returns how long a rate limit still keeps `step` from starting. */
+  getPauseMs(step: Step): number;
   recordFailure(failure: JobFailure): void;
 }
 
-export function createStepLimiter(
-  clock: Clock,
-  maxConcurrentAdds: number = DEFAULT_MAX_CONCURRENT_ADDS,
-): StepLimiter {
+export function createStepLimiter(queue: QueueContext): StepLimiter {
+  const { store, maxConcurrentAdds = DEFAULT_MAX_CONCURRENT_ADDS } = queue;
+  const { clock } = queue.services;
   const runningCounts = new Map<Step['kind'], number>();
   const addKeys = new Set<string | undefined>();
-  let pausedUntil = 0;
-  let throttledUntil = 0;
+  let throttle: Delay | null = null;
 
+  const createDelay = (delayMs: number): Delay => ({ dueAt: clock.getTime() + delayMs, delayMs });
+  const getRemainingPauseMs = (): number =>
+    getRemainingDelayMs(store.getState().rateLimitPause, clock.getTime());
   const countRunningSteps = ({ kind }: Step): number => runningCounts.get(kind) ?? 0;
 
   function getConcurrencyLimit({ kind }: Step): number {
     switch (kind) {
       case 'send':
-        return clock.getMonotonicTime() < throttledUntil ? 1 : maxConcurrentAdds;
+        return getRemainingDelayMs(throttle, clock.getTime()) > 0 ? 1 : maxConcurrentAdds;
       case 'convert':
         return MAX_CONCURRENT_PAGES;
       case 'split':
@@ -57,12 +59,13 @@ export function createStepLimiter(
         addKeys.delete(addKey);
       };
     },
-    getPausedUntil: ({ kind }) => (kind === 'convert' || kind === 'split' ? 0 : pausedUntil),
+    getPauseMs: ({ kind }) => (kind === 'convert' || kind === 'split' ? 0 : getRemainingPauseMs()),
     recordFailure({ code, retryAfterMs }) {
       // A rate limit applies to the account, so it slows every job.
       if (code === 'rateLimited') {
-        pausedUntil = Math.max(pausedUntil, clock.getMonotonicTime() + (retryAfterMs ?? 0));
-        throttledUntil = pausedUntil + RATE_LIMIT_RECOVERY_MS;
+        const pauseMs = Math.max(getRemainingPauseMs(), retryAfterMs ?? 0);
+        throttle = createDelay(pauseMs + RATE_LIMIT_RECOVERY_MS);
+        store.setState({ rateLimitPause: createDelay(pauseMs) });
       }
     },
   };

@@ -27,6 +27,18 @@ test('20 texts take 21 requests', async () => {
   expect(countRequests(harness) - earlierCount).toBe(21);
 });
 
+test('an offline backlog for a full notebook fails after one read', async () => {
+  const harness = await createQueueHarness({ maxSourcesPerNotebook: 0 });
+  harness.fakeProvider.getLatencyMs = () => 200;
+  await harness.setOnline(false);
+  await harness.queue.enqueueJobs(createTextInputs(TWENTY_TEXTS));
+  await harness.clock.advanceTime(1_000);
+  await harness.setOnline(true);
+  await harness.clock.advanceTime(60_000);
+  expect(harness.getJob('text-19').errorCode).toBe('notebookFull');
+  expect(harness.fakeProvider.countRequests('getNotebook')).toBe(1);
+});
+
 test('4 adds are in flight into one notebook', async () => {
   const harness = await createQueueHarness();
   harness.fakeProvider.queueFault({ fault: 'hang', count: 'unlimited' });

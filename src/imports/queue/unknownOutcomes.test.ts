@@ -84,6 +84,37 @@ describe('an add that committed without a usable response', () => {
     expect(harness.getJob(jobId).state).toBe('done');
   });
 
+  test('finishes a job that had failed for a blocked network', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.queueFault('hangAfterCommit');
+    const jobId = await harness.sendText('Notes');
+    harness.fakeProvider.queueFault({ fault: 'regionBlock', operations: ['getNotebook'] });
+    await harness.clock.advanceTime(LONG_WAIT_MS);
+    expect(harness.getJob(jobId).state).toBe('done');
+  });
+
+  test('is found after a sign-out during the add', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.queueFault('hangAfterCommit');
+    await harness.sendText('Notes');
+    await harness.account.signOut();
+    await harness.clock.advanceTime(LONG_WAIT_MS);
+    await harness.signInAgain();
+    await harness.clock.advanceTime(LONG_WAIT_MS);
+    expect(harness.getTexts()).toEqual(['Notes']);
+  });
+
+  test('is not repeated by an early Retry after the notebook refused a read', async () => {
+    const harness = await createQueueHarness();
+    harness.fakeProvider.queueFault({ fault: 'commitLate', delayMs: 60_000 });
+    const jobId = await harness.sendText('Notes');
+    harness.fakeProvider.queueFault({ fault: 'status7', operations: ['getNotebook'] });
+    await harness.clock.advanceTime(5_000);
+    await harness.queue.retryJobs([jobId]);
+    await harness.clock.advanceTime(LONG_WAIT_MS);
+    expect(harness.getTexts()).toEqual(['Notes']);
+  });
+
   test('does not repeat the earlier parts of its job', async () => {
     const harness = await createQueueHarness();
     harness.settings.chunkLimits = ONE_PARAGRAPH_LIMITS;
@@ -147,6 +178,17 @@ describe('an add that got no response and did not commit', () => {
     await harness.sendText('Earlier');
     harness.fakeProvider.database.addSource(NOTEBOOK_ID, { title: 'Notes', text: 'Old' });
     harness.services.appLifecycle.setForeground(true);
+    harness.fakeProvider.queueFault('dropRequest');
+    await harness.sendText('New', { title: 'Notes' });
+    await harness.clock.advanceTime(LONG_WAIT_MS);
+    expect(harness.getTexts()).toEqual(['Earlier', 'Old', 'New']);
+  });
+
+  test('does not adopt a source that was added while the phone slept', async () => {
+    const harness = await createQueueHarness();
+    await harness.sendText('Earlier');
+    harness.fakeProvider.database.addSource(NOTEBOOK_ID, { title: 'Notes', text: 'Old' });
+    harness.sleepDevice(LONG_WAIT_MS);
     harness.fakeProvider.queueFault('dropRequest');
     await harness.sendText('New', { title: 'Notes' });
     await harness.clock.advanceTime(LONG_WAIT_MS);
@@ -232,6 +274,19 @@ describe('"Not sure this arrived"', () => {
     await flushPromises();
     expect(harness.getTexts()).toEqual(['Notes', 'Notes']);
   });
+});
+
+test('an upload that committed is not repeated after access to its notebook returns', async () => {
+  const harness = await createQueueHarness();
+  harness.fakeProvider.queueFault({ fault: 'hangAfterCommit', operations: ['finalizeUpload'] });
+  const jobId = await harness.sendFile('notes.txt', 'Notes');
+  harness.fakeProvider.queueFault({ fault: 'status7', operations: 'all', count: 'unlimited' });
+  await harness.clock.advanceTime(LONG_WAIT_MS);
+  harness.fakeProvider.clearFaults();
+  await harness.queue.retryJobs([jobId]);
+  await harness.clock.advanceTime(LONG_WAIT_MS);
+  expect(harness.getJob(jobId).state).toBe('done');
+  expect(harness.getSources()).toHaveLength(1);
 });
 
 test('no add is sent while its marker cannot be stored', async () => {

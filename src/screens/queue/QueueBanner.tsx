@@ -5,9 +5,11 @@ import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useWorkspace } from '../../context/RuntimeContext';
 import { useShowSignIn } from '../../context/SignInContext';
+import { useFormatters } from '../../i18n/useFormatters';
 import { canRetryJob, isConnectionFailure } from '../../imports/queue/jobRules';
 import { layout } from '../../theme/tokens';
 import { useQueueCommand } from '../shared/jobs/useQueueCommand';
+import { useRemainingDelay } from '../shared/jobs/useRemainingDelay';
 import type { QueueSections } from './queueItems';
 
 const ListBanner = styled(Banner)`
@@ -17,8 +19,10 @@ const ListBanner = styled(Banner)`
 /** Says why jobs are waiting, or offers to retry those that failed for lack of a connection. */
 export function QueueBanner({ sections }: { sections: QueueSections }): ReactElement | null {
   const { t } = useTranslation();
+  const { formatCountdown } = useFormatters();
   const { queue } = useWorkspace();
   const { isOnline, isSignedIn } = useStore(queue.store, state => state.conditions);
+  const pauseMs = useRemainingDelay(useStore(queue.store, state => state.rateLimitPause));
   const showSignIn = useShowSignIn();
   const runCommand = useQueueCommand();
   const count = sections.active.length;
@@ -41,6 +45,16 @@ export function QueueBanner({ sections }: { sections: QueueSections }): ReactEle
         title={t('queue.banners.signedOutTitle')}
         message={t('queue.banners.signedOut', { count })}
         action={{ label: t('queue.banners.signIn'), onPress: showSignIn }}
+      />
+    );
+  }
+  if (pauseMs > 0 && count > 0) {
+    return (
+      <ListBanner
+        tone="warning"
+        icon="time-outline"
+        title={t('queue.errors.rateLimited.title')}
+        message={t('queue.banners.rateLimited', { countdown: formatCountdown(pauseMs) })}
       />
     );
   }

@@ -42,6 +42,13 @@ test('signed out, the banner says what the waiting sources need', async () => {
   expect(screen.getByText('1 source will send after you sign in.')).toBeOnTheScreen();
 });
 
+test('during a rate limit, the banner says when sending continues', async () => {
+  const { services, sendText } = await renderQueue();
+  services.fakeProvider.queueFault({ fault: 'http429', retryAfterSeconds: 90 });
+  await sendText('Note');
+  expect(screen.getByText('Sending continues in 1:30.')).toBeOnTheScreen();
+});
+
 test('a retry counts down', async () => {
   const { services, sendText } = await renderQueue();
   services.fakeProvider.queueFault('unreachable');

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../../api/providerError';
 import type { RemoteSource } from '../../../api/providerTypes';
 import type { Chunk, Job } from '../job';
 import { changeChunk, failJob, finishIfReady, startJob, UNSENT_CHUNK_FIELDS } from '../jobChanges';
@@ -26,6 +27,23 @@ export function getFieldsOfSource(job: Job, chunk: Chunk, source: RemoteSource):
   };
 }
 
+async function renameSource(
+  { job, provider, signal }: StepContext,
+  chunk: Chunk,
+  { remoteId }: RemoteSource,
+): Promise<void> {
+  try {
+    await provider.renameSource(job.notebookRemoteId, remoteId, getChunkTitle(job, chunk), {
+      signal,
+    });
+  } catch (error) {
+    // The content has arrived, and a failed job would make the user send it again.
+    if (!hasErrorCode(error, 'rejected')) {
+      throw error;
+    }
+  }
+}
+
 function hasProcessingFailed(source: RemoteSource | undefined, waitedMs: number): boolean {
   if (source?.status === 'processing') {
     return false;
@@ -48,7 +66,7 @@ function failChunks(job: Job, failedChunks: Chunk[], time: number): Job {
 
 /** Waits until the provider has processed every chunk, and gives each its title. */
 export async function confirmChunks(context: StepContext): Promise<StepResult> {
-  const { job, services, provider, timing, notebookReader, signal, updateActiveJob } = context;
+  const { job, services, timing, notebookReader, updateActiveJob } = context;
   const { clock } = services;
   await updateActiveJob(latestJob => startJob(latestJob, 'uploading'));
   const { notebook } = await notebookReader.getSnapshot(
@@ -64,8 +82,7 @@ export async function confirmChunks(context: StepContext): Promise<StepResult> {
     const source = sourcesById.get(chunk.uploadedRemoteSourceId ?? '');
     if (source?.status === 'ready') {
       if (needsRename(job, chunk, source)) {
-        const title = getChunkTitle(job, chunk);
-        await provider.renameSource(job.notebookRemoteId, source.remoteId, title, { signal });
+        await renameSource(context, chunk, source);
       }
       await updateActiveJob(latestJob => ({
         ...changeChunk(latestJob, chunk.index, { state: 'ready' }),

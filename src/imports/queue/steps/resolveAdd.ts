@@ -1,8 +1,8 @@
 import type { RemoteNotebook, RemoteSource } from '../../../api/providerTypes';
-import type { Chunk, Job } from '../job';
+import type { Chunk, Job, JobErrorCode } from '../job';
 import { applyFailure, changeChunk, failJob, recordChunk } from '../jobChanges';
 import type { JobFailure } from '../jobFailure';
-import { getNotebookRefusal } from '../notebookCapacity';
+import { isNotebookFull } from '../notebookCapacity';
 import { matchAdd, type SourceMatch } from '../sourceMatching';
 import { getFieldsOfSource } from './confirmChunks';
 import type { StepContext, StepResult } from './step';
@@ -25,17 +25,20 @@ function markUnconfirmed(job: Job, chunk: Chunk, time: number): Job {
 }
 
 /** The provider refuses an add without a reason, so the reason is taken from the notebook. */
-function explainFailure(
-  context: StepContext,
-  failure: JobFailure,
-  notebook: RemoteNotebook,
-): JobFailure {
-  if (failure.code !== 'rejected') {
-    return failure;
+function getRejectionCode(job: Job, notebook: RemoteNotebook): JobErrorCode {
+  if (notebook.role === 'viewer') {
+    return 'notebookReadOnly';
   }
-  const { job } = context;
-  const refusal = getNotebookRefusal(context, job, notebook);
-  return { ...failure, code: refusal ?? (job.isLinkSource ? 'linkRejected' : 'rejected') };
+  if (isNotebookFull(notebook)) {
+    return 'notebookFull';
+  }
+  return job.isLinkSource ? 'linkRejected' : 'rejected';
+}
+
+function explainFailure(failure: JobFailure, job: Job, notebook: RemoteNotebook): JobFailure {
+  return failure.code === 'rejected'
+    ? { ...failure, code: getRejectionCode(job, notebook) }
+    : failure;
 }
 
 /** Finds out from the notebook whether an add with an unknown outcome has committed. */
@@ -54,7 +57,7 @@ export async function resolveAdd(context: StepContext, chunk: Chunk): Promise<St
     return 'poll';
   }
   const { deferredFailure } = timing;
-  const failure = deferredFailure && explainFailure(context, deferredFailure, notebook);
+  const failure = deferredFailure && explainFailure(deferredFailure, context.job, notebook);
   // When a full notebook refuses an add, an unexplained row is the one that filled it.
   const isAbsent =
     match.kind === 'absent' || (match.kind === 'unexplained' && failure?.code === 'notebookFull');
@@ -67,10 +70,7 @@ export async function resolveAdd(context: StepContext, chunk: Chunk): Promise<St
   });
 }
 
-/**
- * Looks once more just before a resend, and returns `true` if the chunk is still absent. Rows with
- * other titles are ignored: they appeared after the chunk was found absent.
- */
+/** Reads the notebook again just before a resend, and returns `true` if the chunk is still absent. */
 export async function checkAbsentChunk(context: StepContext, chunk: Chunk): Promise<boolean> {
   const { services, notebookReader, updateActiveJob } = context;
   const { notebook } = await notebookReader.getSnapshot(
@@ -79,14 +79,15 @@ export async function checkAbsentChunk(context: StepContext, chunk: Chunk): Prom
   );
   const match = findSource(context, chunk, notebook);
   const time = services.clock.getTime();
-  switch (match.kind) {
-    case 'found':
-      await updateActiveJob(job => adoptSource(job, chunk, match.source, time));
-      return false;
-    case 'ambiguous':
-      await updateActiveJob(job => markUnconfirmed(job, chunk, time));
-      return false;
-    default:
-      return true;
+  if (match.kind === 'found') {
+    await updateActiveJob(job => adoptSource(job, chunk, match.source, time));
+    return false;
   }
+  // A manual retry can come days later, when rows with other titles say nothing about this add.
+  const isAutomaticRetry = context.job.attempts > 0;
+  if (match.kind === 'ambiguous' || (match.kind === 'unexplained' && isAutomaticRetry)) {
+    await updateActiveJob(job => markUnconfirmed(job, chunk, time));
+    return false;
+  }
+  return true;
 }

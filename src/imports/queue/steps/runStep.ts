@@ -65,6 +65,12 @@ function createStepContext(queue: QueueContext, run: StepRun): StepContext {
   };
 }
 
+/** Access can return, so a refused read is final only when the last write can no longer commit. */
+function isNotebookInaccessible({ services, timing }: StepContext, { code }: JobFailure): boolean {
+  const hasDeadlinePassed = services.clock.getMonotonicTime() >= timing.commitDeadline;
+  return code === 'notebookNotFound' || (code === 'notebookReadOnly' && hasDeadlinePassed);
+}
+
 /** Stores what `error` means for the job, and returns the time to wait before its next step. */
 async function handleStepError(
   context: StepContext,
@@ -83,8 +89,7 @@ async function handleStepError(
       !context.store.getState().conditions.isSignedIn;
     return isCauseKnown ? 0 : INTERRUPTION_DELAY_MS;
   }
-  const isNotebookGone = failure.code === 'notebookNotFound' || failure.code === 'notebookReadOnly';
-  const isFinal = isNotebookGone && run.step.kind === 'resolve';
+  const isFinal = run.step.kind === 'resolve' && isNotebookInaccessible(context, failure);
   await context.updateJob(job =>
     applyFailure(isFinal ? abandonUnresolvedChunks(job) : job, failure, failure.failedAt),
   );

@@ -5,14 +5,14 @@ import type { Chunk } from '../job';
 import { changeChunk, recordChunk, startJob, UNSENT_CHUNK_FIELDS } from '../jobChanges';
 import { JobError } from '../jobFailure';
 import { isJobActive } from '../jobStates';
-import { countSlotsOfOtherJobs, countSpareSlots, getNotebookRefusal } from '../notebookCapacity';
+import { canReserveSlots, getNotebookRefusal } from '../notebookCapacity';
 import { LATE_COMMIT_WINDOW_MS, VISIBILITY_WINDOW_MS } from '../retryPolicy';
 import { getAddName } from '../sourceMatching';
 import { getFieldsOfSource } from './confirmChunks';
 import { checkAbsentChunk } from './resolveAdd';
 import type { StepContext, StepResult } from './step';
 
-/** One read serves the adds of this long, unless it shows that the notebook refuses them. */
+/** One read serves every add that starts within this time after it. */
 const MAX_SNAPSHOT_AGE_MS = 30_000;
 
 type AddCall = () => Promise<RemoteSource>;
@@ -21,7 +21,9 @@ async function readWritableNotebook(context: StepContext): Promise<RemoteNoteboo
   const { job, services, notebookReader } = context;
   const time = services.clock.getMonotonicTime();
   let snapshot = await notebookReader.getSnapshot(job.notebookRemoteId, time - MAX_SNAPSHOT_AGE_MS);
-  if (snapshot.startedAt <= time && getNotebookRefusal(context, job, snapshot.notebook) !== null) {
+  // The user may have freed a slot just before Send, so an earlier read cannot fail the job.
+  const predatesJob = snapshot.startedAtUnixTime <= job.createdAt;
+  if (predatesJob && getNotebookRefusal(context, job, snapshot.notebook) !== null) {
     snapshot = await notebookReader.getSnapshot(job.notebookRemoteId, time);
   }
   const refusal = getNotebookRefusal(context, job, snapshot.notebook);
@@ -48,7 +50,7 @@ async function prepareAddCall(context: StepContext, chunk: Chunk): Promise<AddCa
   return () => provider.addText(job.notebookRemoteId, name, text, { signal });
 }
 
-/** Stores that an add is in flight. Returns `false` if other jobs hold the remaining slots. */
+/** Stores that an add is in flight. Returns `false` if other adds may take the last slots. */
 async function markAdding(
   context: StepContext,
   chunk: Chunk,
@@ -56,10 +58,8 @@ async function markAdding(
 ): Promise<boolean> {
   let isMarked = false;
   await context.updateActiveJob(job => {
-    const hasBegun = job.chunks.some(({ uploadedRemoteSourceId }) => uploadedRemoteSourceId);
-    isMarked =
-      hasBegun || countSpareSlots(context, job, notebook) >= countSlotsOfOtherJobs(context, job);
-    const knownSourceIds = context.notebookReader.listSourceIds(job.notebookRemoteId);
+    isMarked = canReserveSlots(context, job, notebook);
+    const knownSourceIds = [...context.notebookReader.getSourceIds(job.notebookRemoteId)];
     return isMarked
       ? changeChunk(startJob(job, 'uploading'), chunk.index, { state: 'adding', knownSourceIds })
       : job;
@@ -127,6 +127,8 @@ async function addChunk(context: StepContext, chunk: Chunk): Promise<StepResult>
     return handleAddError(context, chunk, error);
   }
 
+  // If the result cannot be stored, `resolveAdd` has to find the row.
+  timing.commitDeadline = services.clock.getMonotonicTime() + LATE_COMMIT_WINDOW_MS;
   notebookReader.recordAddedSource(job.notebookRemoteId, source);
   const fields = getFieldsOfSource(job, chunk, source);
   if (job.fileName === null) {
@@ -148,6 +150,10 @@ export async function sendChunk(context: StepContext, chunk: Chunk): Promise<Ste
       changeChunk(startJob(job, 'uploading'), chunk.index, { state: 'transferring' }),
     );
     return transferFile(context, chunk, chunk.uploadedRemoteSourceId);
+  }
+  if (chunk.state === 'absent' && chunk.uploadedRemoteSourceId !== null) {
+    // `resolveUpload` runs next, and finds out whether the row has received its bytes.
+    return context.updateActiveJob(job => changeChunk(job, chunk.index, { state: 'transferring' }));
   }
   if (chunk.state === 'absent' && !(await checkAbsentChunk(context, chunk))) {
     return;

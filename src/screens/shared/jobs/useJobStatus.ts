@@ -1,16 +1,14 @@
 import type { TFunction } from 'i18next';
-import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useServices, useWorkspace } from '../../../context/RuntimeContext';
+import { useWorkspace } from '../../../context/RuntimeContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { Job } from '../../../imports/queue/job';
 import { getJobPercent, type JobActivity } from '../../../imports/queue/jobActivity';
 import { MAX_RETRY_COUNT } from '../../../imports/queue/retryPolicy';
 import type { ColorName } from '../../../theme/colors';
 import { getDisplayedActivity, getFailureTone } from './jobPresentation';
-
-const SECOND_MS = 1000;
+import { useRemainingDelay } from './useRemainingDelay';
 
 export interface JobStatus {
   activity: JobActivity;
@@ -18,19 +16,6 @@ export interface JobStatus {
   color: ColorName;
   /** `null` unless bytes are being split or sent. */
   percent: number | null;
-}
-
-/** Returns the milliseconds until `dueAt`, and renders again when the displayed second changes. */
-function useRemainingTime(dueAt: number | null): number {
-  const { clock } = useServices();
-  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
-  const remainingMs = dueAt === null ? 0 : dueAt - clock.getTime();
-  useEffect(() => {
-    if (remainingMs > 0) {
-      return clock.setTimer(renderAgain, remainingMs % SECOND_MS || SECOND_MS);
-    }
-  });
-  return remainingMs;
 }
 
 function describeCancellation(
@@ -62,7 +47,9 @@ export function useJobStatus(job: Job): JobStatus {
   const conditions = useStore(store, state => state.conditions);
   const stepProgress = useStore(store, state => state.stepProgress[job.id]);
   const activity = getDisplayedActivity(job, conditions);
-  const remainingMs = useRemainingTime(activity.kind === 'waitingForRetry' ? activity.dueAt : null);
+  const remainingMs = useRemainingDelay(
+    activity.kind === 'waitingForRetry' ? activity.delay : null,
+  );
 
   function createStatus(label: string, color: ColorName, percent: number | null = null): JobStatus {
     return { activity, label, color, percent };
