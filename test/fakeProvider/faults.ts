@@ -119,6 +119,8 @@ export const FAULT_EFFECTS = {
   },
   commitLate: failBeforeLateCommit('connectionLost'),
   hangAndCommitLate: failBeforeLateCommit('noResponse'),
+  http500AndCommitLate: failBeforeLateCommit(createResponse(500)),
+  http504AndCommitLate: failBeforeLateCommit(createResponse(504)),
 
   /** The request takes `delayMs` and succeeds. */
   slowResponse: handleRequest,
@@ -135,7 +137,7 @@ export const FAULT_NAMES = Object.keys(FAULT_EFFECTS) as FaultName[];
 
 export interface Fault {
   fault: FaultName;
-  /** For `commitLate`, `hangAndCommitLate`, `slowResponse` and `failProcessing`. Default 8,000. */
+  /** For the late commits, `slowResponse` and `failProcessing`. Default 8,000. */
   delayMs?: number;
   /** For `http429`. Default 30. */
   retryAfterSeconds?: number;

@@ -29,7 +29,7 @@ export class FakeProcess {
     this.services = {
       ...device,
       clock: this.createClock(),
-      fileSystem: this.wrapService(device.fileSystem, []),
+      fileSystem: this.wrapService(device.fileSystem, ['writeText', 'appendBytes', 'copyFile']),
       keyValueStore: this.wrapService(device.keyValueStore, ['setMany', 'removeMany']),
       secureStore: this.wrapService(device.secureStore, []),
       httpClient: {

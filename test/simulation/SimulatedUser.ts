@@ -14,6 +14,7 @@ function ignoreError() {}
 export class SimulatedUser {
   /** Jobs that the user gave up: each of their parts may arrive once or not at all. */
   readonly deletedJobIds = new Set<string>();
+  readonly movedJobIds = new Set<string>();
   private readonly captures: Capture[];
   private readonly random: Random;
   private readonly database: FakeDatabase;
@@ -81,6 +82,7 @@ export class SimulatedUser {
   private moveJob(queue: ImportQueue, job: Job) {
     if (canMoveJob(job) && countArrivedChunks(job) === 0) {
       const notebookId = job.notebookRemoteId === NOTEBOOK_ID ? OTHER_NOTEBOOK_ID : NOTEBOOK_ID;
+      this.movedJobIds.add(job.id);
       queue.moveJob(job.id, notebookId).catch(ignoreError);
     }
   }

@@ -34,6 +34,25 @@ export function judgeContent(database: FakeDatabase, captures: Capture[], delete
   return { lostCount, duplicatedCount };
 }
 
+/** Counts the sources in another notebook than their capture's. A shared link has no one capture. */
+export function countMisplacedSources(
+  database: FakeDatabase,
+  captures: Capture[],
+  movedIds: Set<string>,
+) {
+  const { notebooks } = database.getAccount(ACCOUNT_ID);
+  return captures
+    .filter(
+      ({ input, markers }) => !movedIds.has(input.id) && countMarkers(captures, markers[0]) === 1,
+    )
+    .flatMap(({ input, markers }) =>
+      notebooks
+        .filter(({ id }) => id !== input.notebookRemoteId)
+        .flatMap(({ sources }) => sources)
+        .filter(source => markers.some(marker => hasMarker(source, marker))),
+    ).length;
+}
+
 /** Counts the parts of split jobs that are not titled "<name> (part n/N)". */
 export function countMistitledParts(database: FakeDatabase, captures: Capture[]) {
   return captures

@@ -2,6 +2,8 @@ import type { Fault, FaultName, Operation } from '../fakeProvider/faults';
 import type { Random } from './Random';
 
 const MAX_COMMIT_DELAY_MS = 120_000;
+/** The backend has finished with a request that it answered, so only a read can lag behind. */
+const MAX_VISIBILITY_DELAY_MS = 3_000;
 
 const READ_FAULTS: FaultName[] = [
   'unreachable',
@@ -31,6 +33,8 @@ const WRITE_FAULTS: FaultName[] = [
   'commitLate',
   'commitLate',
   'hangAndCommitLate',
+  'http500AndCommitLate',
+  'http504AndCommitLate',
   'slowResponse',
 ];
 
@@ -54,9 +58,12 @@ export function pickFault(random: Random, operation: Operation, faultRate: numbe
   if (faultNames === undefined || !random.nextBoolean(probability)) {
     return null;
   }
+  const fault = random.pickItem(faultNames);
+  const maxDelayMs =
+    fault === 'http500AndCommitLate' ? MAX_VISIBILITY_DELAY_MS : MAX_COMMIT_DELAY_MS;
   return {
-    fault: random.pickItem(faultNames),
-    delayMs: random.pickItem([MAX_COMMIT_DELAY_MS, random.nextInteger(2_000, MAX_COMMIT_DELAY_MS)]),
+    fault,
+    delayMs: random.pickItem([maxDelayMs, random.nextInteger(2_000, maxDelayMs)]),
     retryAfterSeconds: random.nextInteger(1, 90),
   };
 }

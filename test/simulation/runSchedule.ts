@@ -6,7 +6,12 @@ import { isJobUnconfirmed } from '../../src/imports/queue/jobRules';
 import { signIn, type FakeServices } from '../fakes/createFakeServices';
 import { ACCOUNT_ID, createApp, createQueueDevice, NOTEBOOK_ID } from '../queue/createQueueHarness';
 import { FakeProcess } from './FakeProcess';
-import { countMistitledParts, judgeContent, listSources } from './judgeResult';
+import {
+  countMisplacedSources,
+  countMistitledParts,
+  judgeContent,
+  listSources,
+} from './judgeResult';
 import { pickFault } from './providerFaults';
 import { Random } from './Random';
 import { SimulatedUser } from './SimulatedUser';
@@ -164,7 +169,9 @@ class Schedule {
     if (app === null) {
       return;
     }
-    if (random.nextBoolean(0.5)) {
+    if (random.nextBoolean(0.02)) {
+      app.account.signOut().catch(() => undefined);
+    } else if (random.nextBoolean(0.5)) {
       this.signInIfNeeded(app.account);
     }
     user.sendCaptures(app.queue, random.pickItem([0, 0, 0, 1, 1, 5]));
@@ -233,6 +240,7 @@ class Schedule {
       ...judgeContent(database, captures, user.deletedJobIds),
       unjustifiedUnconfirmedCount: this.unjustifiedJobIds.size,
       unfinishedJobCount: this.countUnfinishedJobs(),
+      misplacedSourceCount: countMisplacedSources(database, captures, user.movedJobIds),
       mistitledPartCount: hasOutsideChanges ? 0 : countMistitledParts(database, keptCaptures),
       leakedRowCount,
       unconfirmedCount: this.unconfirmedJobIds.size,

@@ -7,6 +7,7 @@ const VIOLATION_NAMES = [
   'duplicatedCount',
   'unjustifiedUnconfirmedCount',
   'unfinishedJobCount',
+  'misplacedSourceCount',
   'mistitledPartCount',
   'leakedRowCount',
 ] as const;
