@@ -142,3 +142,12 @@ test('failures that need a decision', async ({ page, app, provider, captureScree
   await waitUntilToastHides(page);
   await captureScreen('queue-needs-attention');
 });
+
+test('a rate limit', async ({ page, provider, captureScreen }) => {
+  provider.queueFault({ fault: 'http429', retryAfterSeconds: 600 });
+  await sendText(page, 'Seminar note: street trees', 'Tree canopy and cooling');
+  await sendText(page, 'Seminar note: green roofs', 'Tree canopy and cooling');
+  await expect(page.getByText(/^Sending continues in/)).toBeVisible();
+  await waitUntilToastHides(page);
+  await captureScreen('queue-rate-limited');
+});
