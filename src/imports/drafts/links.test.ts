@@ -121,7 +121,7 @@ describe('findLinks', () => {
       '見て_。',
       '_, and',
       '【_】',
-      '_?!',
+      'Seen _?!',
     );
     fc.assert(
       fc.property(link, frame, (url, template) => {

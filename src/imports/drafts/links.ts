@@ -26,6 +26,8 @@ const DELIMITERS =
 const DELIMITER_PATTERN = new RegExp(`[${DELIMITERS}]`);
 const CANDIDATE_SOURCE = `(?:https?://|(?<![\\w@./-])www\\.)[^${DELIMITERS}]{1,${MAX_LINK_LENGTH}}`;
 const TRAILING_PUNCTUATION = ".,;:!?'’*";
+/** Outside a sentence, the other marks belong to the link, as in "/wiki/Help!". */
+const TRAILING_SEPARATORS = '.,;:';
 const CLOSING_BRACKETS = new Map([
   ['(', ')'],
   ['[', ']'],
@@ -72,9 +74,9 @@ function cutAtUnmatchedBracket(candidate: string): string {
   return candidate;
 }
 
-function trimTrailingPunctuation(candidate: string): string {
+function trimTrailingMarks(candidate: string, marks: string): string {
   let endIndex = candidate.length;
-  while (endIndex > 0 && TRAILING_PUNCTUATION.includes(candidate.charAt(endIndex - 1))) {
+  while (endIndex > 0 && marks.includes(candidate.charAt(endIndex - 1))) {
     endIndex -= 1;
   }
   return candidate.slice(0, endIndex);
@@ -107,8 +109,12 @@ function findPrefixedLinks(text: string, maxCandidateCount: number): LinkMatch[]
     if (match === null) {
       return matches;
     }
-    const candidate = trimTrailingPunctuation(
+    const isAloneOnLine = [text[match.index - 1], text[pattern.lastIndex]].every(
+      character => character === undefined || character === '\n',
+    );
+    const candidate = trimTrailingMarks(
       cutAtUnmatchedBracket(cutAtCjkProse(match[0], text.charAt(match.index - 1))),
+      isAloneOnLine ? TRAILING_SEPARATORS : TRAILING_PUNCTUATION,
     );
     pattern.lastIndex = match.index + candidate.length;
     const url = match[0].length > MAX_LINK_LENGTH ? null : parseWebUrl(candidate);
@@ -124,7 +130,7 @@ function findBareLinks(text: string, maxCount: number): LinkMatch[] {
   const matches: LinkMatch[] = [];
   for (const match of text.matchAll(/^([ \t]*)([a-z0-9-]{1,63}\.\S{2,4096})[ \t]*$/gim)) {
     const [, indentation = '', word = ''] = match;
-    const candidate = trimTrailingPunctuation(word.replace(/。$/, ''));
+    const candidate = trimTrailingMarks(word.replace(/。$/, ''), TRAILING_PUNCTUATION);
     const url = /https?:\/\/|\bwww\./i.test(candidate) ? null : parseBareLink(candidate);
     if (url !== null) {
       const startIndex = match.index + indentation.length;
@@ -158,7 +164,7 @@ export function hasLocalScheme(input: string): boolean {
 export function parseLinkField(linkField: string): string[] | null {
   const words = linkField
     .split(DELIMITER_PATTERN)
-    .map(trimTrailingPunctuation)
+    .map(word => trimTrailingMarks(word, TRAILING_SEPARATORS))
     .filter(word => word !== '');
   const urls = new Set<string>();
   for (const word of words) {

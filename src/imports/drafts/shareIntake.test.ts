@@ -54,6 +54,30 @@ describe('content', () => {
     expect(jobs).toMatchObject([{ title: 'Sleep study' }]);
   });
 
+  test('a remark before the link does not replace the subject', async () => {
+    const jobs = await sendShare({ title: 'Sleep study', texts: [`For chapter 2 ${LINK}`] });
+    expect(jobs).toMatchObject([
+      { kind: 'text', title: 'Sleep study', sizeBytes: 'For chapter 2'.length },
+      { kind: 'url', url: LINK },
+    ]);
+  });
+
+  test('a subject without other content is the text', async () => {
+    expect(await sendShare({ title: 'Call the lab' })).toMatchObject([
+      { kind: 'text', title: 'Call the lab' },
+    ]);
+  });
+
+  test('a link that arrives both in the text and alone makes one job', async () => {
+    expect(await sendShare({ texts: [`Sleep study ${LINK}`, LINK] })).toMatchObject([
+      { kind: 'url', title: 'Sleep study' },
+    ]);
+  });
+
+  test('a link on its own line keeps a final exclamation mark', async () => {
+    expect(await sendShare({ texts: [`Help!\n${LINK}!`] })).toMatchObject([{ url: `${LINK}!` }]);
+  });
+
   test('a text/plain stream without text is a file job', async () => {
     const jobs = await sendShare({ files: [createDocument('notes.txt', 'text/plain')] });
     expect(jobs).toMatchObject([{ kind: 'document', fileName: 'notes.txt' }]);

@@ -13,6 +13,7 @@ import { parseSharedText } from './parseSharedText';
 
 /** `MAX_TEXT_LENGTH` characters of up to 3 bytes each, with room for the other fields. */
 const MAX_MANIFEST_BYTE_COUNT = 4 * MAX_TEXT_LENGTH;
+const LINK_PATTERN = /^https?:\/\/\S+$/i;
 const MAX_TIME = Date.UTC(9999, 0);
 
 const manifestSchema: z.ZodType<ShareManifest> = z.object({
@@ -69,14 +70,29 @@ export async function readShareManifest(
   return { kind: newerManifestSchema.safeParse(value).success ? 'newerVersion' : 'invalid' };
 }
 
+/** iOS can deliver one link both inside the text and as a URL. */
+function joinTexts(texts: string[]): string {
+  const uniqueTexts = [...new Set(texts.map(text => text.trim()))];
+  const isRepeatedLink = (link: string): boolean =>
+    LINK_PATTERN.test(link) &&
+    uniqueTexts.some(text => text !== link && text.split(/\s/).includes(link));
+  return uniqueTexts.filter(text => !isRepeatedLink(text)).join('\n');
+}
+
 /** Returns the title, text and links of a share. */
-export function parseShareContent({ title, texts }: ShareManifest): DraftContent {
-  // iOS can deliver one link both as text and as a URL.
-  const content = parseSharedText([...new Set(texts.map(text => text.trim()))].join('\n'));
+export function parseShareContent({ title, texts, files }: ShareManifest): DraftContent {
+  const sharedText = joinTexts(texts);
+  if (isBlank(sharedText)) {
+    // With files, the subject is their name. Without them, it is the whole content.
+    return parseSharedText(files.length === 0 ? (title ?? '').slice(0, MAX_TEXT_LENGTH) : '');
+  }
+  const content = parseSharedText(sharedText);
   const subject = deriveTitle(title ?? '', MAX_TITLE_LENGTH);
   const hasTitledSource = !isBlank(content.text) || content.linkField !== '';
-  const isSubjectLink = /^https?:\/\/\S+$/i.test(subject);
-  return content.title === '' && hasTitledSource && !isSubjectLink
-    ? { ...content, title: subject }
-    : content;
+  if (!hasTitledSource || LINK_PATTERN.test(subject) || content.title.includes(subject)) {
+    return content;
+  }
+  // A line before the link that is not the subject is the user's or the sender's own remark.
+  const text = subject.includes(content.title) ? content.text : content.title;
+  return { ...content, title: subject, text };
 }
