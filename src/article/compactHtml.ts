@@ -1,4 +1,6 @@
-const SECTION_START_PATTERN = /<(?:!--|(script|style|svg|nav|footer|select|pre)(?=[\s>])[^<>]*>)/gi;
+import { KEPT_SCRIPT_PATTERN } from './elementFilter';
+
+const SECTION_START_PATTERN = /<(?:!--|(script|style|svg|nav|select|pre)(?=[\s>])[^<>]*>)/gi;
 const LONG_TAG_PATTERN = /<(?:[a-z][a-z\d]*) [^<>]{80,}>/g;
 const UNUSED_ATTRIBUTE_PATTERN =
   / (?:data-(?!src=|lang=)[\w-]+|on[a-z]+|srcset|sizes|title|target|aria-label)="[^"]*"/g;
@@ -23,8 +25,8 @@ export function compactHtml(html: string): string {
     if (endIndex === null) {
       return pieces.join('') + html.slice(nextIndex);
     }
-    // White space matters in code, and JSON-LD holds the author and the date.
-    if (/^<pre|ld\+json/i.test(startTag)) {
+    // White space matters in code.
+    if (/^<pre/i.test(startTag) || KEPT_SCRIPT_PATTERN.test(startTag)) {
       pieces.push(html.slice(match.index, endIndex));
     }
     nextIndex = startPattern.lastIndex = endIndex;

@@ -9,11 +9,15 @@ import {
   formatLinkTarget,
   INLINE_SYNTAX_PATTERN,
 } from './markdownSyntax';
-import { serializeNodes, type PageNode } from './pageNode';
+import type { PageNode } from './pageNode';
+import { simplifyInline } from './simplifyInline';
 import { resolveWebUrl } from './webUrl';
 
 /** Converts the inline nodes of one paragraph, heading or table cell. */
 export type ConvertInline = (nodes: PageNode[]) => string;
+
+/** The converter's time is quadratic in the length of its input. */
+const BATCH_PIECE_COUNT = 30;
 
 type ConverterNode = Parameters<TranslatorConfigFactory>[0]['node'];
 
@@ -41,11 +45,10 @@ export function createInlineConverter(baseUrl: string, checkDeadline: () => void
       maxConsecutiveNewlines: 0,
     },
     {
-      'strong,b': createEmphasisTranslator('**'),
-      'em,i': createEmphasisTranslator('*'),
-      'del,s,strike': createEmphasisTranslator('~~'),
-      // Without the caret, an exponent would join the number before it.
-      sup: { postprocess: ({ content }) => content.replace(/^[-−]?\d+$/, '^$&') },
+      pre: { noEscape: false },
+      b: createEmphasisTranslator('**'),
+      i: createEmphasisTranslator('*'),
+      s: createEmphasisTranslator('~~'),
       a: ({ node, visitor }) => {
         checkDeadline();
         const href = readAttribute(node, 'data-href');
@@ -67,10 +70,32 @@ export function createInlineConverter(baseUrl: string, checkDeadline: () => void
       },
     },
   );
+
+  function convertBatch(pieces: string[]): string {
+    // Adjacent delimiters would run together.
+    const html = pieces.join('').replace(/<\/([bis])><\1>/g, '');
+    // `pre` skips a slow pass over white space, and the full stops keep it at both ends.
+    return converter.translate(`<pre>.${html}.</pre>`).slice(1, -1);
+  }
+
   return nodes => {
     const markdown = nodes.every(node => node.isText)
       ? escapeInlineText(nodes.map(node => node.textContent).join(''))
-      : converter.translate(serializeNodes(nodes));
+      : listBatches(simplifyInline(nodes)).map(convertBatch).join('');
     return escapeLineStarts(markdown.trim());
   };
+}
+
+/** A batch starts with text, since the Markdown of an element depends on what precedes it. */
+function listBatches(pieces: string[]): string[][] {
+  const batches: string[][] = [];
+  for (const piece of pieces) {
+    const batch = batches.at(-1);
+    if (batch && (batch.length < BATCH_PIECE_COUNT || piece.startsWith('<'))) {
+      batch.push(piece);
+    } else {
+      batches.push([piece]);
+    }
+  }
+  return batches;
 }

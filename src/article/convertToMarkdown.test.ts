@@ -21,13 +21,29 @@ describe('text', () => {
     ['a line break', '<p>one<br>- two</p>', 'one  \n\\- two'],
     ['a quotation', '<blockquote><p>One</p><p>Two</p></blockquote>', '> One\n>\n> Two'],
     ['an identifier', '<p>max_days in 2019. Then</p>', 'max_days in 2019. Then'],
+    ['adjacent bold elements', '<p><b>one</b><b>two</b></p>', '**onetwo**'],
+    ['markup in code', '<p><code><b>a</b>*<br>b</code></p>', '`a* b`'],
+    ['an inline quotation', '<p>Say <q>no</q></p>', 'Say “no”'],
+    ['lines that look like a table', '<p>a | b<br>|-|-|</p>', 'a | b  \n|\\-|-|'],
+    ['an entity divided by an element', '<p>&amp;<span>amp;</span></p>', '\\&amp;'],
     ['a superscript', '<p>10<sup>6</sup> m</p>', '10^6 m'],
+    ['an exponent of several terms', '<p>2<sup>n+1</sup></p>', '2^(n+1)'],
+    ['an ordinal suffix', '<p>1<sup>st</sup></p>', '1st'],
+    ['an index', '<p>log<sub>2</sub>8</p>', 'log\\_{2}8'],
+    ['a chemical formula', '<p>H<sub>2</sub>O</p>', 'H2O'],
+    ['a MathJax formula', '<p>So <script type="math/tex">a<b</script></p>', 'So `a<b`'],
+    ['a MathML fraction', '<p><math><mfrac><mn>1</mn><mn>2</mn></mfrac></math></p>', '`1/2`'],
     [
       'a formula',
       '<p>So <math><mi>x</mi><mn>2</mn><annotation>x^2</annotation></math> grows</p>',
       'So `x^2` grows',
     ],
   ]);
+});
+
+test('a paragraph of several batches keeps every space', async () => {
+  const markdown = await extractMarkdown(`<p>${'<b>a</b> <i>b</i> c '.repeat(50)}</p>`);
+  expect(markdown).toBe('**a** *b* c '.repeat(50).trim());
 });
 
 describe('lists', () => {
@@ -43,6 +59,7 @@ describe('lists', () => {
       '<ul><li>One</li><ul><li>Inner</li></ul></ul>',
       '- One\n  - Inner',
     ],
+    ['a number on the first item', '<ol><li value="9">Nine<li>Ten</ol>', '9. Nine\n10. Ten'],
     ['items without end tags', '<ul><li><p>One<li><p>Two</ul>', '- One\n- Two'],
     [
       'code in an item',
@@ -95,6 +112,11 @@ describe('code', () => {
     ['CRLF line ends', '<pre>a\r\n  b</pre>', '```\na\n  b\n```'],
     ['a fence in code', '<pre>```\na\n```</pre>', '````\n```\na\n```\n````'],
     ['an element per line', '<pre><div>a</div><div>b<br></div></pre>', '```\na\nb\n```'],
+    [
+      'line numbers in a table cell',
+      '<table><tr><td class="linenos"><div><pre>1</pre></div><td><pre>a</pre></table>',
+      '```\na\n```',
+    ],
     ['line numbers', '<pre><span class="linenos">1</span>a</pre>', '```\na\n```'],
   ]);
 });
@@ -104,6 +126,7 @@ describe('links', () => {
     ['a relative link', '<p><a href="../a_b">x</a></p>', '[x](https://example.com/a_b)'],
     ['a fragment', '<p><a href="#low">x</a></p>', `[x](${PAGE_URL}#low)`],
     ['parentheses', '<p><a href="/a (b)">x</a></p>', '[x](https://example.com/a%20\\(b\\))'],
+    ['a link in code', '<p><code><a href="/">x</a></code></p>', '[`x`](https://example.com/)'],
     ['a script link', '<p><a href=" JavaScript:run()">x</a></p>', 'x'],
     ['a link after "!"', '<p>Go!<a href="/">x</a></p>', 'Go! [x](https://example.com/)'],
     [

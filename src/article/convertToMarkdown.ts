@@ -20,22 +20,12 @@ export async function convertToMarkdown(
   monitor: ExtractionMonitor,
 ): Promise<string> {
   const convertInline = createInlineConverter(baseUrl, monitor.checkDeadline);
-  removeNestedEmphasis(content);
   const blocks = [];
   for (const block of collectBlocks(content)) {
     blocks.push(convertBlock(block, convertInline));
     await monitor.yieldThread();
   }
   return blocks.filter(Boolean).join('\n\n');
-}
-
-/** A second pair of delimiters would end the emphasis or change its kind. */
-function removeNestedEmphasis(content: PageNode): void {
-  for (const tagNames of ['b,strong', 'i,em']) {
-    for (const element of content.querySelectorAll(tagNames)) {
-      element.querySelectorAll(tagNames).forEach(nestedElement => (nestedElement.tagName = 'SPAN'));
-    }
-  }
 }
 
 /** An element with a Markdown form of its own, or a run of inline nodes. */
@@ -134,7 +124,8 @@ function convertList(list: PageNode, convertInline: ConvertInline): string {
       items.push(blocks);
     }
   }
-  const firstNumber = Number(/^\d{1,6}$/.exec(list.getAttribute('start') ?? '')?.[0] ?? 1);
+  const start = list.firstElementChild?.getAttribute('value') ?? list.getAttribute('start');
+  const firstNumber = Number(/^\d{1,6}$/.exec(start ?? '')?.[0] ?? 1);
   const lines = items.map((blocks, index) => {
     const marker = list.tagName === 'OL' ? `${firstNumber + index}. ` : '- ';
     const text = blocks.reduce(

@@ -1,12 +1,15 @@
 import type { PageNode } from './pageNode';
 
 const SKIPPED_TAGS = new Set([
-  ...['nav', 'footer', 'dialog', 'template', 'style', 'link', 'noframes', 'rp', 'rt', 'wbr'],
+  ...['nav', 'dialog', 'template', 'style', 'link', 'noframes', 'rp', 'rt', 'wbr'],
   ...['iframe', 'object', 'embed', 'svg', 'canvas', 'video', 'audio', 'source', 'area'],
   ...['input', 'select', 'textarea', 'colgroup', 'col'],
 ]);
 const HIDDEN_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
-export const NOTE_CLASS_PATTERN = /admonition|callout|note|\b(?:tip|warning|caution|danger)\b/i;
+/** JSON-LD holds the author and the date, and MathJax keeps formulas in scripts. */
+export const KEPT_SCRIPT_PATTERN = /application\/ld\+json|math\/tex/i;
+const NOTE_CLASS_PATTERN = /admonition|callout|note|\b(?:tip|warning|caution|danger)\b/i;
+const EXPANDABLE_CLASS_PATTERN = /accordion|faq|tab-?(?:pane|content)/i;
 
 /** Tells whether an element and its descendants cannot be part of an article. */
 export function isSkippedElement(
@@ -16,29 +19,40 @@ export function isSkippedElement(
 ): boolean {
   switch (name) {
     case 'script':
-      return attributes.type !== 'application/ld+json';
+      return !KEPT_SCRIPT_PATTERN.test(attributes.type ?? '');
     case 'aside':
-      return !NOTE_CLASS_PATTERN.test(attributes.class ?? '') || isHidden(attributes);
+      return !NOTE_CLASS_PATTERN.test(attributes.class ?? '') || isHidden(attributes, parent);
+    case 'footer':
+      // The footer of a quotation names its source.
+      return parent.tagName !== 'BLOCKQUOTE' && !/footnote/i.test(attributes.class ?? '');
     case 'button':
-      // The heading of a collapsible section holds its text in a button.
-      return !/^H\d$/.test(parent.tagName);
+      // A term in a sentence, or the heading of a collapsible section.
+      return !/^(?:P|H\d|DT)$/.test(parent.tagName) && !isExpandable(attributes, parent);
     case 'img':
       // A formula image is hidden from screen readers, and its `alt` holds the formula.
       return false;
     default:
-      return SKIPPED_TAGS.has(name) || isHidden(attributes);
+      return SKIPPED_TAGS.has(name) || isHidden(attributes, parent);
   }
 }
 
-function isHidden(attributes: Record<string, string>): boolean {
-  // The reader can reveal these.
-  if (attributes.role === 'tabpanel' || attributes.hidden === 'until-found') {
-    return false;
-  }
+/** Tells whether the reader can reveal the element. */
+function isExpandable(
+  { role, hidden, class: className = '' }: Record<string, string>,
+  parent: PageNode,
+): boolean {
   return (
+    role === 'tabpanel' ||
+    hidden === 'until-found' ||
+    EXPANDABLE_CLASS_PATTERN.test(`${className} ${parent.className}`)
+  );
+}
+
+function isHidden(attributes: Record<string, string>, parent: PageNode): boolean {
+  const hasHidingAttribute =
     attributes.hidden !== undefined ||
     attributes['aria-hidden'] === 'true' ||
     attributes['aria-modal'] === 'true' ||
-    (attributes.style !== undefined && HIDDEN_STYLE_PATTERN.test(attributes.style))
-  );
+    (attributes.style !== undefined && HIDDEN_STYLE_PATTERN.test(attributes.style));
+  return hasHidingAttribute && !isExpandable(attributes, parent);
 }

@@ -66,6 +66,35 @@ describe('content selection', () => {
     expect(await extractMarkdown(html)).toBe('');
   });
 
+  test.each([
+    [
+      'a word of class "extra"',
+      '<p>Fry the onions slowly in <span class="extra">KEPT</span> oil.</p>',
+    ],
+    [
+      'a name of class "author"',
+      '<p>The novel was first written by <i class="author">KEPT</i>.</p>',
+    ],
+    ['a button in a sentence', '<p>The <button>KEPT</button> makes energy.</p>'],
+    ['the source of a quotation', '<blockquote><p>To be.</p><footer>KEPT</footer></blockquote>'],
+    ['footnotes in a footer', '<footer class="footnotes"><ol><li>KEPT</ol></footer>'],
+    ['a heading in a wrapper of class "header"', '<div class="header"><h2>KEPT</h2></div>'],
+    ['a term whose id contains "comment"', '<dl><dt id="zip.comment">KEPT<dd>A text.</dl>'],
+    ['a cell of class "author"', '<table><tr><td class="author">KEPT<td>1<tr><td>B<td>2</table>'],
+    ['a table of links', '<table><tr><td>1<td><a href="/a">KEPT</a><tr><td>2<td>-</table>'],
+    [
+      'the caption of a table',
+      '<figure><table><tr><td>1</table><figcaption>KEPT</figcaption></figure>',
+    ],
+    [
+      'linked ingredients',
+      '<div><h3>For the sauce</h3><ul><li>2 <a href="/a">KEPT</a><li>1 <a href="/b">red onion</a></ul></div>',
+    ],
+    ['a collapsed answer', '<div class="accordion"><button>Why?</button><p hidden>KEPT</p></div>'],
+  ])('keeps %s', async (_, html) => {
+    expect(await extractMarkdown(html)).toContain('KEPT');
+  });
+
   test('keeps a date inside a sentence', async () => {
     expect(await extractMarkdown('<p>Due on <span class="date">1 May</span>.</p>')).toBe(
       'Due on 1 May.',
@@ -95,11 +124,22 @@ describe('documentation', () => {
     ]);
   });
 
-  test('keeps sections whose ids look like page furniture', async () => {
+  test('keeps sections whose ids name parts of a page layout', async () => {
     const names = ['Headers', 'Comments', 'Pagination'];
     const html = names.map(name => `<section id="${name}"><h2>${name}</h2><p>Text.</p></section>`);
     expect(await extractMarkdown(html.join(''))).toBe(
       names.map(name => `## ${name}\n\nText.`).join('\n\n'),
+    );
+  });
+
+  test('keeps the short sections beside one long section', async () => {
+    const createSection = (name, html) =>
+      `<div class="part"><h2>${name}</h2><div>${html}</div></div>`;
+    const html =
+      createSection('Synopsis', '<pre>tide</pre>') +
+      createSection('Options', `<p>${PROSE}</p>`.repeat(20));
+    expect((await extractArticle(`<main>${html}</main>`, PAGE_URL)).markdown).toBe(
+      `## Synopsis\n\n\`\`\`\ntide\n\`\`\`\n\n## Options${`\n\n${PROSE}`.repeat(20)}`,
     );
   });
 
@@ -195,6 +235,12 @@ describe('metadata', () => {
     expect(article.title).toBe('Review schedule reference');
   });
 
+  test('does not take a long site name for the title', async () => {
+    const title = '潮汐 - The Open Book of the Sea';
+    const article = await extractArticle(`<title>${title}</title><p>${PROSE}</p>`, PAGE_URL);
+    expect(article.title).toBe(title);
+  });
+
   test('uses the URL as the title of an untitled page', async () => {
     expect((await extractArticle(`<p>${PROSE}</p>`, PAGE_URL)).title).toBe(PAGE_URL);
   });
@@ -204,6 +250,7 @@ describe('pages without an article', () => {
   test.each([
     ['an empty string', ''],
     ['a list of links', '<p><a href="/next">The headline of another story</a></p>'.repeat(30)],
+    ['Western text in an undeclared legacy encoding', `<p>Caf\ufffd. ${PROSE}</p>`],
     ['binary data', '\0\ufffdPK'.repeat(500)],
   ])('resolves to null for %s', async (_, html) => {
     expect(await extractArticle(html, PAGE_URL)).toBeNull();

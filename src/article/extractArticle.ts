@@ -1,6 +1,7 @@
 import { Readability } from '@mozilla/readability';
 import { ArticleError } from './articleError';
 import { convertToMarkdown } from './convertToMarkdown';
+import { isDocumentation, pinDocumentRoot, removeRootMarker } from './documentation';
 import { UNLIMITED_MONITOR, type ExtractionMonitor } from './extractionMonitor';
 import { findThread } from './findThread';
 import { isArticleContent } from './isArticleContent';
@@ -11,8 +12,14 @@ import { mergeMetadata, readBodyMetadata, type ArticleMetadata } from './readMet
 import { removeClutter } from './removeClutter';
 import { resolveWebUrl } from './webUrl';
 
-/** Below this length Readability retries with looser rules, which can select the comments. */
-const READABILITY_RETRY_LENGTH = 250;
+const READABILITY_OPTIONS = {
+  // Below this length Readability retries with looser rules, which can select the comments.
+  charThreshold: 250,
+  // By default it deletes a block that is one fifth links, such as a list of linked ingredients.
+  linkDensityModifier: 0.4,
+  keepClasses: true,
+  serializer: (node: unknown) => node as PageNode,
+};
 
 export interface Article extends ArticleMetadata {
   /** The body alone. */
@@ -33,9 +40,13 @@ export async function extractArticle(
   const bodyMetadata = readBodyMetadata(page);
   const thread = findThread(page);
   const posts = detachPosts(page, thread?.posts ?? []);
-  removeClutter(page.body, page.querySelectorAll('pre').length > 0 ? 'documentation' : 'article');
+  const pageKind = isDocumentation(page.body) ? 'documentation' : 'article';
+  removeClutter(page.body, pageKind);
   // Some sites serve all their content in `noscript`, which Readability deletes.
   page.querySelectorAll('noscript').forEach(element => (element.tagName = 'DIV'));
+  if (pageKind === 'documentation' && !thread) {
+    pinDocumentRoot(page.body);
+  }
   await monitor.yieldThread();
 
   const result = runReadability(page);
@@ -43,6 +54,7 @@ export async function extractArticle(
   if (result?.content && (!thread || thread.hasSeparateOpening)) {
     content.appendChild(result.content);
   }
+  removeRootMarker(content);
   content.appendChild(posts);
   if (!isArticleContent(content, page.hasPasswordField && !thread)) {
     return null;
@@ -51,7 +63,7 @@ export async function extractArticle(
 
   const baseHref = page.head.querySelectorAll('base')[0]?.getAttribute('data-href');
   const baseUrl = (baseHref && resolveWebUrl(baseHref, url)) || url;
-  const metadata = mergeMetadata(result ?? { title: page.title }, bodyMetadata, url);
+  const metadata = mergeMetadata(result ?? {}, bodyMetadata, url);
   removeTitleHeading(content, metadata.title);
   return { ...metadata, markdown: await convertToMarkdown(content, baseUrl, monitor) };
 }
@@ -82,11 +94,7 @@ function runReadability(page: PageDocument): ReturnType<Readability<PageNode>['p
   // `PageDocument` and `PageNode` implement only the DOM members that Readability calls.
   const document = page as unknown as ConstructorParameters<typeof Readability>[0];
   try {
-    return new Readability(document, {
-      charThreshold: READABILITY_RETRY_LENGTH,
-      keepClasses: true,
-      serializer: node => node as unknown as PageNode,
-    }).parse();
+    return new Readability(document, READABILITY_OPTIONS).parse();
   } catch (error) {
     // On Hermes, about 60 nested inline elements overflow the stack in Readability.
     if (error instanceof RangeError) {

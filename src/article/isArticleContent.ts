@@ -5,7 +5,8 @@ const MIN_ARTICLE_LENGTH = 140;
 /** A longer text that mentions these phrases is an article about them. */
 const MAX_INTERSTITIAL_LENGTH = 800;
 const MAX_LOGIN_FORM_LENGTH = 500;
-const MAX_UNDECODED_SHARE = 0.05;
+/** Western text in an undeclared legacy encoding loses only its accents and quotation marks. */
+const MAX_UNDECODED_SHARE = 0.002;
 const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/g;
 const INTERSTITIAL_PATTERN = new RegExp(
   [

@@ -6,10 +6,11 @@ export function escapeInlineText(text: string): string {
   return text.replace(INLINE_SYNTAX_PATTERN, '\\$&');
 }
 
-/** Keeps a line from starting a heading, a quotation or a list. */
+/** Keeps a line from starting a heading, a quotation, a list or a table. */
 export function escapeLineStarts(markdown: string): string {
   return markdown
     .replace(/\n +/g, '\n')
+    .replace(/^[|:][ |:]*(?=-)/gm, '$&\\')
     .replace(/^(?:([>#=])|([-+](?=[ -]|$))|(\d+)([.)])(?= |$))/gm, '$3\\$1$2$4');
 }
 
@@ -27,4 +28,9 @@ export function formatLinkTarget(url: string): string {
 export function createCodeDelimiter(code: string, minLength: number): string {
   const runs: string[] = code.match(/`+/g) ?? [];
   return '`'.repeat(runs.reduce((length, run) => Math.max(length, run.length + 1), minLength));
+}
+
+/** Puts an exponent, an index or a side of a fraction in parentheses unless it is one term. */
+export function groupOperand(operand: string): string {
+  return /^(?:[-−]?[\d.]+|.)$/u.test(operand) ? operand : `(${operand})`;
 }

@@ -10,12 +10,13 @@ interface Attribute {
 
 export interface NodeOwner {
   createElement(tagName: string): PageNode;
+  createTextNode(text: string): PageNode;
   /** Appends the nodes of `html` to `parent`. */
   parseInto(parent: PageNode, html: string): void;
   checkDeadline(): void;
 }
 
-function escapeHtml(text: string): string {
+export function escapeHtml(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('"', '&quot;');
 }
 
@@ -205,7 +206,7 @@ export class PageNode {
   }
 }
 
-export function serializeNodes(nodes: PageNode[]): string {
+function serializeNodes(nodes: PageNode[]): string {
   let html = '';
   for (const node of nodes) {
     if (node.isText) {

@@ -17,7 +17,8 @@ const IMPLIED_END_TAGS = new Map([
 ]);
 const KEPT_ATTRIBUTES = new Set([
   ...['class', 'id', 'role', 'rel', 'itemprop', 'itemtype', 'name', 'property', 'content', 'type'],
-  ...['alt', 'colspan', 'rowspan', 'start', 'datetime', 'data-lang', 'data-href', 'data-src'],
+  ...['alt', 'colspan', 'rowspan', 'summary', 'start', 'value', 'datetime'],
+  ...['data-lang', 'data-href', 'data-src'],
 ]);
 
 /** The part of the DOM `Document` interface that Readability calls. */
@@ -83,7 +84,11 @@ function createParser(page: PageDocument, root: PageNode): Parser {
 
   function flushText(): void {
     if (parent && pendingText !== '') {
-      const text = pendingText.replace(preDepth > 0 ? /\r\n?/g : /\s+/g, preDepth > 0 ? '\n' : ' ');
+      // Hermes pays for each match, so the second pattern passes over single spaces.
+      const text =
+        preDepth > 0
+          ? pendingText.replace(/\r\n?/g, '\n')
+          : pendingText.replace(/\s\s+|[^\S ]/g, ' ');
       parent.appendChild(page.createTextNode(text));
     }
     pendingText = '';
@@ -131,8 +136,8 @@ function appendElement(
 ): PageNode {
   // Readability parses our own serialization again when it retries.
   const { href = attributes['data-href'], src } = attributes;
-  // An anchor without a target is not a link, and is often left unclosed.
-  const element = page.createElement(name === 'a' && href === undefined ? 'span' : name);
+  const tagName = getTagName(name, attributes, href !== undefined);
+  const element = page.createElement(tagName);
   for (const attributeName in attributes) {
     if (KEPT_ATTRIBUTES.has(attributeName)) {
       element.setAttribute(attributeName, attributes[attributeName] ?? '');
@@ -149,8 +154,25 @@ function appendElement(
   if (src !== undefined && !element.hasAttribute('data-src')) {
     element.setAttribute('data-src', src.startsWith('data:') ? '' : src);
   }
-  (METADATA_TAGS.has(name) ? page.head : findContainer(parent, name)).appendChild(element);
+  (METADATA_TAGS.has(tagName) ? page.head : findContainer(parent, name)).appendChild(element);
   return element;
+}
+
+/** Renames the elements that `isSkippedElement` keeps and Readability would delete. */
+function getTagName(name: string, attributes: Record<string, string>, hasTarget: boolean): string {
+  switch (name) {
+    case 'a':
+      // An anchor without a target is not a link, and is often left unclosed.
+      return hasTarget ? name : 'span';
+    case 'button':
+      return 'span';
+    case 'footer':
+      return 'div';
+    case 'script':
+      return attributes.type?.startsWith('math/') ? 'code' : name;
+    default:
+      return name;
+  }
 }
 
 function findContainer(parent: PageNode, name: string): PageNode {

@@ -1,13 +1,26 @@
 import type { PageDocument } from './parsePage';
 import type { PageNode } from './pageNode';
+import { isDataTable } from './convertTable';
+import { groupOperand } from './markdownSyntax';
 import { getTextLength } from './textMeasures';
 
 /** Room for a short label beside a block, such as a file name or an edit link. */
 const MAX_LABEL_LENGTH = 20;
+const MAX_WRAPPER_CHILD_COUNT = 10;
 const MIN_ANCHORED_SECTION_COUNT = 3;
 const HEADING_TAGS = 'h1,h2,h3,h4,h5,h6';
 const LANGUAGE_PATTERN = /\b(?:language-|lang-|highlight-(?:source-)?|brush: ?)([\w+#-]+)/;
 const LINE_NUMBER_PATTERN = /(?:^| )(?:linenos?|line-?numbers?|gutter|ln|lnt)(?: |$)/i;
+/** `$0` is the first child of the MathML element, and `$*` is all of them. */
+const FORMULA_TEMPLATES: Record<string, string> = {
+  MFRAC: '$0/$1',
+  MSUP: '$0^$1',
+  MSUB: '$0_$1',
+  MSUBSUP: '$0_$1^$2',
+  MUNDEROVER: '$0_$1^$2',
+  MSQRT: '√($*)',
+  MROOT: '$0^(1/$1)',
+};
 
 /**
  * Readability is tuned for news, and deletes elements whose class or id contains a word such as
@@ -18,14 +31,29 @@ export function protectStructure(page: PageDocument): void {
   body.querySelectorAll('pre').forEach(pre => flattenCodeBlock(page, pre));
   body.querySelectorAll('math').forEach(math => replaceFormula(page, math));
   body.querySelectorAll('pre,table').forEach(clearWrapperNames);
+  body.querySelectorAll('table').filter(isDataTable).forEach(protectTable);
+  body.querySelectorAll('dt').forEach(clearNames);
   body.querySelectorAll(HEADING_TAGS).forEach(simplifyHeading);
   for (const note of body.querySelectorAll('aside')) {
     note.tagName = 'BLOCKQUOTE';
     note.className = '';
   }
-  const sections = body.querySelectorAll('section,div').filter(isAnchoredSection);
-  if (sections.length >= MIN_ANCHORED_SECTION_COUNT) {
-    sections.forEach(section => (section.id = ''));
+  clearSectionAnchors(body);
+}
+
+/** Removes the class and the id of `element` and its descendants, by which Readability judges. */
+export function clearNames(element: PageNode): void {
+  element.className = element.id = '';
+  for (let child = element.firstChild; child; child = child.nextSibling) {
+    clearNames(child);
+  }
+}
+
+/** Readability keeps a table that has a summary. A deleted cell would shift the columns after it. */
+function protectTable(table: PageNode): void {
+  table.setAttribute('summary', 'data');
+  for (const element of table.querySelectorAll('tr,th,td')) {
+    element.className = element.id = '';
   }
 }
 
@@ -38,8 +66,9 @@ function replaceContent(page: PageDocument, element: PageNode, text: string): vo
 /** Replaces syntax highlighting by plain text, and records the language in `data-lang`. */
 function flattenCodeBlock(page: PageDocument, pre: PageNode): void {
   const { parentNode } = pre;
-  if (parentNode?.tagName === 'TD' && LINE_NUMBER_PATTERN.test(parentNode.className)) {
-    parentNode.remove();
+  const cell = [parentNode, parentNode?.parentNode].find(node => node?.tagName === 'TD');
+  if (cell && LINE_NUMBER_PATTERN.test(cell.className)) {
+    cell.remove();
     return;
   }
   const language = [pre.firstElementChild, pre, parentNode, parentNode?.parentNode]
@@ -67,18 +96,37 @@ function readCode(parent: PageNode): string {
   return code;
 }
 
-/** MathML loses its meaning as plain text, so its TeX annotation is used where it has one. */
+/** As plain text, the fraction 1/2 in MathML would read 12. */
 function replaceFormula(page: PageDocument, math: PageNode): void {
-  const annotation = math.querySelectorAll('annotation')[0];
-  if (annotation) {
-    replaceContent(page, math, annotation.textContent.trim());
-    math.tagName = 'CODE';
+  const source = math.querySelectorAll('annotation')[0]?.textContent ?? formatFormula(math);
+  replaceContent(page, math, source.trim());
+  math.tagName = 'CODE';
+}
+
+function formatFormula(node: PageNode): string {
+  if (!node.firstElementChild) {
+    return node.textContent.trim();
   }
+  const operands: string[] = [];
+  for (const child of node.children) {
+    operands.push(formatFormula(child));
+  }
+  const template = FORMULA_TEMPLATES[node.tagName] ?? '$*';
+  return template.replace(/\$([*\d])/g, (_, index) =>
+    index === '*' ? operands.join(' ') : groupOperand(operands[index] ?? ''),
+  );
 }
 
 function isWrapper(parent: PageNode | null, block: PageNode): parent is PageNode {
+  // Measuring a container of many blocks once for each would take quadratic time.
+  let child = parent?.firstChild;
+  for (let count = 0; child && count < MAX_WRAPPER_CHILD_COUNT; count++) {
+    child = child.nextSibling;
+  }
   return (
-    parent?.tagName === 'DIV' && getTextLength(parent) <= getTextLength(block) + MAX_LABEL_LENGTH
+    parent?.tagName === 'DIV' &&
+    !child &&
+    getTextLength(parent) <= getTextLength(block) + MAX_LABEL_LENGTH
   );
 }
 
@@ -100,22 +148,36 @@ function simplifyHeading(heading: PageNode): void {
       link.className = '';
     }
   }
-  heading.querySelectorAll('button').forEach(button => (button.tagName = 'SPAN'));
   heading.querySelectorAll('span').forEach(span => (span.id = ''));
   heading.id = '';
+  heading.className = heading.className.replace(/header/gi, '');
   // A wrapper with an edit link beside the heading would be deleted as a list of links.
   const wrapper = heading.parentNode;
-  if (isWrapper(wrapper, heading) && /heading/i.test(wrapper.className)) {
+  if (isWrapper(wrapper, heading) && /head(?:ing|er)/i.test(wrapper.className)) {
     wrapper.parentNode?.replaceChild(heading, wrapper);
   }
 }
 
-/** Tells whether the element's id was generated from its heading, as in "request-headers". */
-function isAnchoredSection({ id, firstElementChild, children }: PageNode): boolean {
-  if (id === '' || !firstElementChild) {
-    return false;
+function startsWithHeading(element: PageNode): boolean {
+  // An empty element before the heading is another anchor.
+  const child = element.children.find(node => node.firstChild !== null);
+  return child !== undefined && (/^H\d$/.test(child.tagName) || startsWithHeading(child));
+}
+
+/** The ids of a series of like sections name their topics, as in "request-headers". */
+function clearSectionAnchors(body: PageNode): void {
+  const sectionsByKind = new Map<string, PageNode[]>();
+  for (const element of body.querySelectorAll('section,div')) {
+    const kind = element.tagName + element.className;
+    if (element.id !== '' && kind !== 'DIV' && startsWithHeading(element)) {
+      const sections = sectionsByKind.get(kind) ?? [];
+      sections.push(element);
+      sectionsByKind.set(kind, sections);
+    }
   }
-  const toLetters = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
-  const heading = children.find(child => /^H\d$/.test(child.tagName));
-  return heading !== undefined && toLetters(heading.textContent) === toLetters(id);
+  for (const sections of sectionsByKind.values()) {
+    if (sections.length >= MIN_ANCHORED_SECTION_COUNT) {
+      sections.forEach(section => (section.id = ''));
+    }
+  }
 }

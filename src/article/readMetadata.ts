@@ -17,8 +17,12 @@ interface ReadabilityMetadata {
   publishedTime?: string | null;
 }
 
+interface BodyMetadata extends ReadabilityMetadata {
+  documentTitle: string;
+}
+
 /** Reads what the body says about the article, before clutter removal and Readability delete it. */
-export function readBodyMetadata(page: PageDocument): ReadabilityMetadata {
+export function readBodyMetadata(page: PageDocument): BodyMetadata {
   const elements = page.querySelectorAll('*');
   const byline = elements.find(
     ({ className }) => className !== '' && /byline/i.test(className),
@@ -29,6 +33,7 @@ export function readBodyMetadata(page: PageDocument): ReadabilityMetadata {
     elements.find(element => element.getAttribute('itemprop') === 'datePublished') ??
     (times.length === 1 ? times[0] : undefined);
   return {
+    documentTitle: page.title,
     title: page.querySelectorAll('h1')[0]?.textContent,
     byline: byline && byline.length <= MAX_BYLINE_LENGTH ? byline.split(/ [|·•-] /)[0] : null,
     publishedTime: dateElement?.getAttribute('datetime') ?? dateElement?.getAttribute('content'),
@@ -37,11 +42,15 @@ export function readBodyMetadata(page: PageDocument): ReadabilityMetadata {
 
 export function mergeMetadata(
   primary: ReadabilityMetadata,
-  body: ReadabilityMetadata,
+  body: BodyMetadata,
   url: string,
 ): ArticleMetadata {
-  const title = toSingleLine(primary.title, MAX_TITLE_LENGTH);
   const heading = toSingleLine(body.title, MAX_TITLE_LENGTH);
+  const documentTitle = toSingleLine(body.documentTitle, MAX_TITLE_LENGTH);
+  const primaryTitle = toSingleLine(primary.title, MAX_TITLE_LENGTH);
+  // Before a separator, Readability takes fewer than 3 words, such as any CJK text, for the site.
+  const isSiteName = documentTitle.endsWith(primaryTitle) && primaryTitle !== heading;
+  const title = isSiteName ? documentTitle : primaryTitle;
   const hasSiteSuffix =
     title.startsWith(heading) &&
     heading.length >= title.length / 3 &&

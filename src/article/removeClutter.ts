@@ -1,8 +1,12 @@
 import type { PageNode } from './pageNode';
+import { clearNames } from './protectStructure';
 import { getTextLength } from './textMeasures';
 
 /** A longer element can be the article itself, whatever its class says. */
 const MAX_CLUTTER_LENGTH = 500;
+/** Shorter text around an element is a label, as in "Posted by … on …". */
+const MIN_SENTENCE_LENGTH = 25;
+const BLOCK_TAG_PATTERN = /^(?:DIV|P|UL|OL|SECTION|FIGURE|FIGCAPTION|NOSCRIPT)$/;
 
 function createClassPattern(words: string): RegExp {
   return new RegExp(`(?:^|[^a-z])(?:${words})s?(?![a-z])`);
@@ -25,20 +29,25 @@ export type PageKind = keyof typeof CLASS_PATTERNS;
 /** Removes short elements that accompany the text: captions, share bars, sign-up boxes. */
 export function removeClutter(parent: PageNode, pageKind: PageKind): void {
   if (parent.tagName === 'TABLE' && parent.querySelectorAll('th').length > 0) {
+    parent.children.forEach(clearNames);
     return;
   }
   const nodes = parent.childNodes;
-  // An element inside a sentence is part of it.
-  const isSentence = nodes.some(node => node.isText && /[^\s|·•]/.test(node.textContent));
-  for (const element of nodes) {
-    if (element.isText) {
+  const textLength = nodes.reduce(
+    (length, node) =>
+      node.isText && /[^\s|·•]/.test(node.textContent) ? length + node.textContent.length : length,
+    0,
+  );
+  for (const element of nodes.filter(node => !node.isText)) {
+    // An element inside a sentence is part of it, whatever its class says.
+    const isInText = textLength > 0 && !BLOCK_TAG_PATTERN.test(element.tagName);
+    if (!isInText && isClutter(element, pageKind)) {
+      element.remove();
       continue;
     }
-    const isInSentence = isSentence && !/^(?:DIV|P|FIGCAPTION|NOSCRIPT)$/.test(element.tagName);
-    if (!isInSentence && isClutter(element, pageKind)) {
-      element.remove();
-    } else {
-      removeClutter(element, pageKind);
+    removeClutter(element, pageKind);
+    if (isInText && (textLength >= MIN_SENTENCE_LENGTH || element.tagName === 'CODE')) {
+      clearNames(element);
     }
   }
 }
@@ -51,7 +60,7 @@ function isClutter(element: PageNode, pageKind: PageKind): boolean {
   }
   const isCandidate =
     tagName === 'NOSCRIPT' ||
-    (tagName === 'FIGCAPTION' && pageKind === 'article') ||
+    (tagName === 'FIGCAPTION' && pageKind === 'article' && !isTableCaption(element)) ||
     (className !== '' && CLASS_PATTERNS[pageKind].test(splitCamelCase(className)));
   return (
     isCandidate &&
@@ -59,6 +68,10 @@ function isClutter(element: PageNode, pageKind: PageKind): boolean {
     // An embedded social post is a quotation, and a short article has the headline.
     element.querySelectorAll('blockquote,h1').length === 0
   );
+}
+
+function isTableCaption({ parentNode }: PageNode): boolean {
+  return parentNode?.tagName === 'FIGURE' && parentNode.querySelectorAll('table').length > 0;
 }
 
 function splitCamelCase(name: string): string {

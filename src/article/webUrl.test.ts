@@ -15,3 +15,14 @@ test('agrees with the URL standard on any path, query and fragment', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('agrees with the URL standard on a reference that starts with a slash', () => {
+  const pathArbitrary = fc.string({ unit: fc.constantFrom(...'/.?#a2', '..') });
+  const baseUrlArbitrary = fc.constantFrom('https://example.com/a/b?c', 'http://example.com:81');
+  fc.assert(
+    fc.property(pathArbitrary, baseUrlArbitrary, (path, baseUrl) => {
+      expect(resolveWebUrl(`/a${path}`, baseUrl)).toBe(new URL(`/a${path}`, baseUrl).href);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
