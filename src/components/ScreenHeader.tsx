@@ -1,11 +1,19 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import styled from 'styled-components/native';
 import { layout } from '../theme/tokens';
 import { AppText } from './AppText';
 import { HeaderButton, HeaderCapsule } from './HeaderButton';
 import { Fill, Row } from './layout';
+
+/** In a narrower window, a large title would wrap beside its buttons. */
+const MIN_LARGE_TITLE_WINDOW_WIDTH = 360;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -39,6 +47,8 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const tabVariant =
+    useWindowDimensions().width < MIN_LARGE_TITLE_WINDOW_WIDTH ? 'title' : 'largeTitle';
   return (
     <Bar $gap={12} $isScrolled={isScrolled}>
       {onBack && (
@@ -50,7 +60,7 @@ export function ScreenHeader({
         {title !== undefined && (
           <AppText
             role="heading"
-            variant={onBack ? 'headline' : 'largeTitle'}
+            variant={onBack ? 'headline' : tabVariant}
             align={onBack && 'center'}
             numberOfLines={2}
           >

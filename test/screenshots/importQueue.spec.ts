@@ -59,7 +59,7 @@ test('jobs in each section', async ({ page, app, provider, captureScreen }) => {
     'Tree canopy and cooling',
   );
   await waitUntilJobShows(page, ATLAS_TITLE, 'Uploading, 66%');
-  provider.queueFault({ fault: 'http429', retryAfterSeconds: 100 });
+  provider.queueFault({ fault: 'http429', operations: ['addText'], retryAfterSeconds: 100 });
   await sendLink(page, SAMPLE_URLS.article, 'Bayesian statistics');
   await waitUntilJobShows(page, ARTICLE_TITLE, 'Retry 1 of 3');
   await waitUntilToastHides(page);
