@@ -47,6 +47,13 @@ test('jobs that wait for a connection hold no background work', async () => {
   expect(services.backgroundWork.progress).toBeNull();
 });
 
+test('jobs that wait for a long rate limit hold no background work', async () => {
+  const { services } = await startBatch({ jobCount: 6 });
+  services.fakeProvider.queueFault({ fault: 'http429', retryAfterSeconds: 3_600 });
+  await finishBatch(services);
+  expect(services.backgroundWork.progress).toBeNull();
+});
+
 test('background work outlasts a short loss of connection in the background', async () => {
   const { services } = await startBatch();
   services.appLifecycle.setForeground(false);

@@ -3,6 +3,7 @@ import type { ImportQueue } from '../imports/queue/importQueue';
 import type { Job } from '../imports/queue/job';
 import { getJobPercent, getWaitReason } from '../imports/queue/jobActivity';
 import { isJobActive } from '../imports/queue/jobStates';
+import { getRemainingDelayMs, RETRY_DELAYS_MS } from '../imports/queue/retryPolicy';
 import type { CancelTimer } from '../platform/clock';
 import type { Unsubscribe } from '../platform/deviceServices';
 import type { Services } from '../platform/services';
@@ -20,6 +21,8 @@ interface ReportOptions {
 const COMPLETION_HOLD_MS = 2000;
 /** Outlasts a change of network, since work that has ended cannot begin again in the background. */
 export const RECONNECT_HOLD_MS = 60_000;
+/** A `Retry-After` can last a day, and background work keeps the phone awake. */
+const MAX_HELD_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
 /** Holds the system's background time while a job can make progress. */
 function reportProgress({ services, queue, i18n }: ReportOptions): Unsubscribe {
@@ -78,9 +81,15 @@ function reportProgress({ services, queue, i18n }: ReportOptions): Unsubscribe {
   }
 
   function updateRunningJobs(): void {
-    const { jobs, conditions } = queue.store.getState();
+    const { jobs, conditions, rateLimitPause } = queue.store.getState();
+    const time = clock.getTime();
+    const getDelayMs = (job: Job): number =>
+      Math.max(getRemainingDelayMs(job.retry, time), getRemainingDelayMs(rateLimitPause, time));
     runningJobs = Object.values(jobs).filter(
-      job => isJobActive(job) && getWaitReason(job, conditions) === null,
+      job =>
+        isJobActive(job) &&
+        getWaitReason(job, conditions) === null &&
+        getDelayMs(job) <= MAX_HELD_DELAY_MS,
     );
     runningJobs.forEach(job => startedJobIds.add(job.id));
     showProgress();

@@ -145,7 +145,9 @@ export function createScheduler(queue: QueueContext): Scheduler {
     }
     const unresolvedAddKeys = new Set(listUnresolvedAddKeys(jobStore.listStartedJobs()));
     const removableJobIds: string[] = [];
-    let nextPassDelayMs = Infinity;
+    // The end of a throttle frees slots, although no step ends.
+    const throttleMs = limiter.getThrottleMs();
+    let nextPassDelayMs = throttleMs > 0 ? throttleMs : Infinity;
     for (const job of jobStore.listJobs()) {
       if (runs.has(job.id)) {
         continue;

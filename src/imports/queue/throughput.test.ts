@@ -61,6 +61,26 @@ test.each([
   expect(harness.fakeProvider.countRequests('addText') - 1).toBe(expectedCount);
 });
 
+test('adds that wait behind a slow one start when the rate limit has passed', async () => {
+  const harness = await createQueueHarness();
+  harness.fakeProvider.queueFault('status8');
+  await harness.queue.cancelJobs([await harness.sendText()]);
+  harness.fakeProvider.queueFault('hang');
+  await harness.queue.enqueueJobs(createTextInputs(['Slow', 'Next']));
+  await harness.clock.advanceTime(60_000);
+  expect(harness.getTexts()).toEqual(['Next']);
+});
+
+test('a text does not wait for a batch of uploads', async () => {
+  const harness = await createQueueHarness();
+  harness.services.httpClient.uploadDurationMs = 100_000;
+  for (const name of TWENTY_TEXTS) {
+    await harness.sendFile(`${name}.txt`, name);
+  }
+  const jobId = await harness.sendText();
+  expect(harness.getJob(jobId).state).toBe('done');
+});
+
 test('a progress event writes nothing and replaces no job, with 2,000 in the history', async () => {
   const harness = await createQueueHarness();
   await harness.storeHistory(harness.getJob(await harness.sendText()), 2_000);

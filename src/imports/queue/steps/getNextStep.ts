@@ -14,6 +14,8 @@ export interface Step {
   kind: 'convert' | 'split' | 'send' | 'resolve' | 'confirm' | 'requeue';
   /** For `send`: see `getAddKey`. */
   getAddKey?: () => string;
+  /** For `send`: the step transfers a file, which can take minutes. */
+  isUpload?: boolean;
   run(context: StepContext): Promise<StepResult>;
 }
 
@@ -56,6 +58,7 @@ export function getNextStep(job: Job): Step | null {
   if (nextChunk !== undefined) {
     return {
       kind: 'send',
+      isUpload: job.fileName !== null,
       getAddKey: () => getAddKey(job, nextChunk),
       run: context => sendChunk(context, nextChunk),
     };
