@@ -289,6 +289,16 @@ test('an upload that committed is not repeated after access to its notebook retu
   expect(harness.getSources()).toHaveLength(1);
 });
 
+test('an upload that commits late is sent again when the delete of its row commits later', async () => {
+  const harness = await createQueueHarness();
+  const { fakeProvider } = harness;
+  fakeProvider.queueFault({ fault: 'commitLate', operations: ['finalizeUpload'], delayMs: 15_000 });
+  fakeProvider.queueFault({ fault: 'commitLate', operations: ['deleteSource'], delayMs: 100_000 });
+  await harness.sendFile('notes.txt', 'Notes');
+  await harness.clock.advanceTime(LONG_WAIT_MS);
+  expect(harness.getSources().map(({ status }) => status)).toEqual(['ready']);
+});
+
 test('no add is sent while its marker cannot be stored', async () => {
   const harness = await createQueueHarness();
   await harness.setOnline(false);
