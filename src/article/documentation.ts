@@ -33,7 +33,7 @@ function findDocumentRoot(parent: PageNode): PageNode {
  * Readability returns the element with the best score, which in a manual is often one section or
  * table. It counts commas, so a paragraph of them makes it select the whole document instead.
  */
-export function pinDocumentRoot(body: PageNode): void {
+export function addRootMarker(body: PageNode): void {
   const root = findDocumentRoot(body);
   const marker = body.ownerDocument.createElement('p');
   const commas = ','.repeat(root.textContent.length / CHARACTERS_PER_POINT);

@@ -41,7 +41,7 @@ describe('content selection', () => {
     expect((await extractArticle(html, PAGE_URL)).markdown).toBe(`${PROSE} a < b \\&amp; c`);
   });
 
-  test('reads a short article whose class names a kind of clutter', async () => {
+  test('reads a short article whose class names a kind of boilerplate', async () => {
     const html = `<article class="tag-social"><h1>Tides</h1><p>${PROSE}</p></article>`;
     expect((await extractArticle(html, PAGE_URL)).markdown).toBe(PROSE);
   });
@@ -178,6 +178,13 @@ describe('threads', () => {
     expect((await extractArticle(html, PAGE_URL)).markdown).toBe(
       `${PROSE}\n\nuser2\n\nTwice a day.`,
     );
+  });
+
+  test('keeps the answers when the question shares a class with them', async () => {
+    const body = `<div class="post-body"><p>${PROSE}</p></div>`;
+    const comments = `<ul class="comments"><li>${PROSE}${PROSE}</ul>`;
+    const html = `<div class="question">${body}${comments}</div><div class="answer">${body}</div>`;
+    expect((await extractArticle(html, PAGE_URL)).markdown).toBe(`${PROSE}\n\n${PROSE}`);
   });
 
   test('keeps frequent questions beside their answers', async () => {

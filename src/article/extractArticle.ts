@@ -1,7 +1,7 @@
 import { Readability } from '@mozilla/readability';
 import { ArticleError } from './articleError';
 import { convertToMarkdown } from './convertToMarkdown';
-import { isDocumentation, pinDocumentRoot, removeRootMarker } from './documentation';
+import { isDocumentation, addRootMarker, removeRootMarker } from './documentation';
 import { UNLIMITED_MONITOR, type ExtractionMonitor } from './extractionMonitor';
 import { findThread } from './findThread';
 import { isArticleContent } from './isArticleContent';
@@ -9,7 +9,7 @@ import type { PageNode } from './pageNode';
 import { parsePage, type PageDocument } from './parsePage';
 import { protectStructure } from './protectStructure';
 import { mergeMetadata, readBodyMetadata, type ArticleMetadata } from './readMetadata';
-import { removeClutter } from './removeClutter';
+import { removeBoilerplate } from './removeBoilerplate';
 import { resolveWebUrl } from './webUrl';
 
 const READABILITY_OPTIONS = {
@@ -41,11 +41,11 @@ export async function extractArticle(
   const thread = findThread(page);
   const posts = detachPosts(page, thread?.posts ?? []);
   const pageKind = isDocumentation(page.body) ? 'documentation' : 'article';
-  removeClutter(page.body, pageKind);
+  removeBoilerplate(page.body, pageKind);
   // Some sites serve all their content in `noscript`, which Readability deletes.
   page.querySelectorAll('noscript').forEach(element => (element.tagName = 'DIV'));
   if (pageKind === 'documentation' && !thread) {
-    pinDocumentRoot(page.body);
+    addRootMarker(page.body);
   }
   await monitor.yieldThread();
 
@@ -85,7 +85,7 @@ function detachPosts(page: PageDocument, posts: PageNode[]): PageNode {
       container.appendChild(page.createElement('hr'));
     }
     container.appendChild(post);
-    removeClutter(post, 'thread');
+    removeBoilerplate(post, 'thread');
   }
   return container;
 }

@@ -29,19 +29,19 @@ interface PostGroup {
 /** Readability keeps one post of a forum thread. This finds all of them. */
 export function findThread(page: PageDocument): Thread | null {
   const containers = page.body.querySelectorAll('div,article,section,main,li,td,table');
-  const [group] = listPostGroups(containers).sort(
-    (first, second) => second.proseLength - first.proseLength,
-  );
+  const groups = listPostGroups(containers);
+  const answers = groups.find(({ name }) => name === 'answer');
+  // A list of frequent questions has several.
+  const questionCount = containers.filter(node => /^question(?: |$)/.test(node.className)).length;
+  if (answers && questionCount === 1) {
+    return { posts: answers.posts, hasSeparateOpening: true };
+  }
+  const [group] = groups.sort((first, second) => second.proseLength - first.proseLength);
   const firstPost = group?.posts[0];
   if (!firstPost) {
     return null;
   }
   const { name, posts, proseLength } = group;
-  // A list of frequent questions has several.
-  const questionCount = containers.filter(node => /^question(?: |$)/.test(node.className)).length;
-  if (name === 'answer' && questionCount === 1) {
-    return { posts, hasSeparateOpening: true };
-  }
   const hasIntroduction = getSentenceLengthBefore(firstPost) > MAX_INTRODUCTION_LENGTH;
   if (hasThreadSchema(page, containers)) {
     return { posts, hasSeparateOpening: hasIntroduction || /answer|comment|reply/i.test(name) };

@@ -21,7 +21,7 @@ interface BodyMetadata extends ReadabilityMetadata {
   documentTitle: string;
 }
 
-/** Reads what the body says about the article, before clutter removal and Readability delete it. */
+/** Reads what the body says about the article, before boilerplate removal and Readability delete it. */
 export function readBodyMetadata(page: PageDocument): BodyMetadata {
   const elements = page.querySelectorAll('*');
   const byline = elements.find(

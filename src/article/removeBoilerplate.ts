@@ -3,7 +3,7 @@ import { clearNames } from './protectStructure';
 import { getTextLength } from './textMeasures';
 
 /** A longer element can be the article itself, whatever its class says. */
-const MAX_CLUTTER_LENGTH = 500;
+const MAX_BOILERPLATE_LENGTH = 500;
 /** Shorter text around an element is a label, as in "Posted by … on …". */
 const MIN_SENTENCE_LENGTH = 25;
 const BLOCK_TAG_PATTERN = /^(?:DIV|P|UL|OL|SECTION|FIGURE|FIGCAPTION|NOSCRIPT)$/;
@@ -27,7 +27,7 @@ const CLASS_PATTERNS = {
 export type PageKind = keyof typeof CLASS_PATTERNS;
 
 /** Removes short elements that accompany the text: captions, share bars, sign-up boxes. */
-export function removeClutter(parent: PageNode, pageKind: PageKind): void {
+export function removeBoilerplate(parent: PageNode, pageKind: PageKind): void {
   if (parent.tagName === 'TABLE' && parent.querySelectorAll('th').length > 0) {
     parent.children.forEach(clearNames);
     return;
@@ -41,18 +41,18 @@ export function removeClutter(parent: PageNode, pageKind: PageKind): void {
   for (const element of nodes.filter(node => !node.isText)) {
     // An element inside a sentence is part of it, whatever its class says.
     const isInText = textLength > 0 && !BLOCK_TAG_PATTERN.test(element.tagName);
-    if (!isInText && isClutter(element, pageKind)) {
+    if (!isInText && isBoilerplate(element, pageKind)) {
       element.remove();
       continue;
     }
-    removeClutter(element, pageKind);
+    removeBoilerplate(element, pageKind);
     if (isInText && (textLength >= MIN_SENTENCE_LENGTH || element.tagName === 'CODE')) {
       clearNames(element);
     }
   }
 }
 
-function isClutter(element: PageNode, pageKind: PageKind): boolean {
+function isBoilerplate(element: PageNode, pageKind: PageKind): boolean {
   const { tagName, className } = element;
   // Removing a cell would shift the columns after it.
   if (tagName === 'TD') {
@@ -64,7 +64,7 @@ function isClutter(element: PageNode, pageKind: PageKind): boolean {
     (className !== '' && CLASS_PATTERNS[pageKind].test(splitCamelCase(className)));
   return (
     isCandidate &&
-    getTextLength(element) <= MAX_CLUTTER_LENGTH &&
+    getTextLength(element) <= MAX_BOILERPLATE_LENGTH &&
     // An embedded social post is a quotation, and a short article has the headline.
     element.querySelectorAll('blockquote,h1').length === 0
   );
