@@ -5,6 +5,9 @@ import type { PlatformComponents, WebPageProps } from '../src/components/platfor
 import { createRuntime } from '../src/runtime/createRuntime';
 import { createFakeServices, signIn, type FakeServices } from './fakes/createFakeServices';
 
+// Real timers of lists, toasts and the navigator would fire at arbitrary points in a test.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+
 /** Tests find it by its label, then read its props and fire its callbacks. */
 function FakeWebPage(props: WebPageProps) {
   return <View {...props} />;
