@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { motion } from './src/theme/tokens';
 import { createFakeServices } from './test/fakes/createFakeServices';
 import { advanceTime, renderApp } from './test/renderApp';
 
@@ -23,12 +24,47 @@ test('a tap on a notification opens its job', async () => {
   const app = await renderApp();
   await sendText(app);
   await act(async () => app.services.notifications.emitEvent('sheaf://job/job-1'));
-  expect(await screen.findByRole('button', { name: 'Delete local copy' })).toBeOnTheScreen();
+  await advanceTime(app.services);
+  expect(screen.getByRole('button', { name: 'Delete local copy' })).toBeOnTheScreen();
 });
 
 test('the result of a job is announced', async () => {
   await sendText(await renderApp());
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Added Nap notes');
+});
+
+test('only the focused screen announces its banner', async () => {
+  const { services } = await renderApp();
+  fireEvent.press(screen.getByRole('tab', { name: 'Queue' }));
+  await advanceTime(services);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  act(() => services.networkMonitor.setStatus({ isOnline: false }));
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    ['You’re offline'],
+  ]);
+});
+
+test('a dialog hides the screen from screen readers', async () => {
+  const { services } = await renderApp();
+  fireEvent.press(screen.getByRole('button', { name: 'New folder' }));
+  await advanceTime(services);
+  expect(screen.queryByRole('heading', { name: 'Library' })).toBeNull();
+});
+
+test.each([
+  ['dialog', 'New folder', { children: 'New folder' }],
+  ['sheet', 'Add source', { children: 'Add source' }],
+  ['menu', 'More', { role: 'menuitem' }],
+])('a %s takes the screen reader’s focus', async (_kind, buttonName, expectedProps) => {
+  const { services } = await renderApp();
+  jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  await advanceTime(services);
+  await act(async () => jest.advanceTimersByTime(motion.durationMedium));
+  const { calls } = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock;
+  expect(calls.map(([view, eventType]) => [view.props, eventType])).toMatchObject([
+    [expectedProps, 'focus'],
+  ]);
 });
 
 test('the Queue tab counts the jobs in progress', async () => {
@@ -42,7 +78,8 @@ test('a failed write is shown', async () => {
   const { services, runtime } = await renderApp();
   services.keyValueStore.shouldFailWrites = true;
   act(() => runtime.settings.updateSettings({ appearance: 'dark' }));
-  expect(await screen.findByText(/Couldn’t save to this phone/)).toBeOnTheScreen();
+  await advanceTime(services);
+  expect(screen.getByText(/Couldn’t save to this phone/)).toBeOnTheScreen();
 });
 
 test('an invalid record is reported at launch', async () => {

@@ -1,5 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+} from 'react-native';
 import { emulateLayout } from './emulateLayout';
 
 const FRAME_MEDIA_QUERY = '(min-width: 880px) and (min-height: 560px)';
@@ -70,6 +77,8 @@ export function emulatePhone(appElement: HTMLElement, options: PhoneOptions): vo
   emulateWindow(appElement, options);
   emulateLayout(appElement);
   preventScrollAfterHold(appElement);
+  // react-native-web lacks it, and a page cannot move a screen reader's cursor.
+  AccessibilityInfo.sendAccessibilityEvent = () => undefined;
   if (options.fontScale !== 1) {
     emulateFontScale(Text, options.fontScale);
     emulateFontScale(TextInput, options.fontScale);

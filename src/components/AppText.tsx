@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
 import { typography, type TextVariant } from '../theme/tokens';
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
   weight?: '400' | '500' | '600' | '700';

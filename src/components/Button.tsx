@@ -15,7 +15,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'disabled'> {
   icon?: IconName;
   /** A view has one `filled` button. */
   variant?: ButtonVariant;
-  /** 52, 44 or 36 points high. A small button is a chip, and has a larger touch target. */
+  /** 52, 44 or 36 points high. A small button's hit slop needs 8 spare points in its parent. */
   size?: ButtonSize;
   /** Overrides the variant's text color, for example with `error` for a destructive action. */
   color?: ColorName;

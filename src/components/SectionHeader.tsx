@@ -3,24 +3,24 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { layout } from '../theme/tokens';
 import { AppText } from './AppText';
+import { InlineAction, type InlineActionProps } from './InlineAction';
 import { Row } from './layout';
-import { Touchable } from './Touchable';
 
 interface SectionHeaderProps {
   title: string;
   /** A trailing count or note. */
   detail?: string;
-  action?: { label: string; onPress: () => void };
+  action?: InlineActionProps;
   style?: StyleProp<ViewStyle>;
 }
 
-const Container = styled(Row)`
+const Container = styled(Row)<{ $hasAction: boolean }>`
   flex-wrap: wrap;
   align-content: center;
   justify-content: space-between;
   column-gap: 12px;
   min-height: 36px;
-  padding: 6px ${layout.screenMargin}px 0px;
+  padding: ${({ $hasAction }) => ($hasAction ? 0 : 6)}px ${layout.screenMargin}px 0px;
 `;
 
 const Title = styled(AppText)`
@@ -30,7 +30,7 @@ const Title = styled(AppText)`
 /** Includes the screen's side margins. */
 export function SectionHeader({ title, detail, action, style }: SectionHeaderProps): ReactElement {
   return (
-    <Container style={style}>
+    <Container style={style} $hasAction={action !== undefined}>
       <Title role="heading" variant="label" color="textSupporting">
         {title}
       </Title>
@@ -39,13 +39,7 @@ export function SectionHeader({ title, detail, action, style }: SectionHeaderPro
           {detail}
         </AppText>
       )}
-      {action && (
-        <Touchable hitSlop={15} onPress={action.onPress}>
-          <AppText variant="label" color="accent">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {action && <InlineAction {...action} />}
     </Container>
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { ContextMenuProvider } from '../components/overlay/ContextMenu';
 import { OverlayHost } from '../components/overlay/Overlay';
@@ -41,6 +42,7 @@ export function WorkspaceNavigator({ target, clearTarget }: PendingDeepLink): Re
   const [isReady, setIsReady] = useState(false);
   const [isPaywallOpen, setIsPaywallOpen] = useState(false);
   const requestUpgrade = usePaywall(navigationRef, isPaywallOpen);
+  const animation = useReducedMotion() ? 'fade' : 'default';
   useJobAnnouncements();
 
   useEffect(() => {
@@ -71,7 +73,7 @@ export function WorkspaceNavigator({ target, clearTarget }: PendingDeepLink): Re
       <UpgradeContext value={requestUpgrade}>
         <OverlayHost isSuspended={isPaywallOpen}>
           <ContextMenuProvider>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Notebook" component={NotebookScreen} />
               <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />

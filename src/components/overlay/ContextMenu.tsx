@@ -20,7 +20,7 @@ import { useBottomOffset } from '../useBottomOffset';
 import { Backdrop } from './Backdrop';
 import { FadeIn } from './FadeIn';
 import { getMenuPosition, type Rectangle } from './getMenuPosition';
-import { Overlay } from './Overlay';
+import { Overlay, useOverlayFocus } from './Overlay';
 
 export interface MenuItem {
   label: string;
@@ -76,6 +76,7 @@ function Menu({ anchor, items, onClose }: MenuProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomOffset = useBottomOffset();
+  const firstItemRef = useOverlayFocus<View>();
   const boundsRef = useRef<View>(null);
   const [position, setPosition] = useState<{ left: number; top: number }>();
 
@@ -103,9 +104,10 @@ function Menu({ anchor, items, onClose }: MenuProps): ReactElement {
           onLayout={positionMenu}
         >
           <ScrollView role="menu" alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-            {items.map(({ label, icon, isDestructive, isDisabled, onPress }) => (
+            {items.map(({ label, icon, isDestructive, isDisabled, onPress }, index) => (
               <Item
                 key={label}
+                ref={index === 0 ? firstItemRef : undefined}
                 role="menuitem"
                 aria-label={label}
                 feedback="fill"

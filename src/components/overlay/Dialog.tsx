@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type Text } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { Surface } from '../Surface';
 import { Backdrop } from './Backdrop';
 import { FadeIn } from './FadeIn';
-import { Overlay } from './Overlay';
+import { Overlay, useOverlayFocus } from './Overlay';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -29,6 +29,14 @@ const Card = styled(Surface)`
   width: 100%;
   max-width: 340px;
 `;
+
+function DialogTitle({ title }: { title: string }): ReactElement {
+  return (
+    <AppText ref={useOverlayFocus<Text>()} role="heading" variant="headline">
+      {title}
+    </AppText>
+  );
+}
 
 interface DialogProps {
   isOpen: boolean;
@@ -69,9 +77,7 @@ export function Dialog({
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
-                <AppText role="heading" variant="headline">
-                  {title}
-                </AppText>
+                <DialogTitle title={title} />
                 {message !== undefined && (
                   <AppText variant="callout" color="textSubtle">
                     {message}

@@ -5,13 +5,17 @@ import {
   useEffect,
   useId,
   useMemo,
+  useRef,
   useState,
   type Dispatch,
   type ReactElement,
   type ReactNode,
+  type RefObject,
   type SetStateAction,
 } from 'react';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 import styled from 'styled-components/native';
+import { motion } from '../../theme/tokens';
 import { Fill } from '../layout';
 import { useBackHandler } from '../useBackHandler';
 
@@ -107,4 +111,22 @@ export function useOverlayBack(onBack: (() => void) | undefined): void {
   // The context changes one commit after `Overlay` adds its handler, so this one takes precedence.
   const isTopmost = useContext(IsTopmostContext);
   useBackHandler(isTopmost && onBack !== undefined, () => onBack?.());
+}
+
+/** Returns a ref for the view that a screen reader moves to when the enclosing overlay is on top. */
+export function useOverlayFocus<Instance extends HostInstance>(): RefObject<Instance | null> {
+  const isTopmost = useContext(IsTopmostContext);
+  const targetRef = useRef<Instance>(null);
+  useEffect(() => {
+    if (isTopmost) {
+      // A view that is still transparent or off the screen cannot take the focus.
+      const timerId = setTimeout(() => {
+        if (targetRef.current !== null) {
+          AccessibilityInfo.sendAccessibilityEvent(targetRef.current, 'focus');
+        }
+      }, motion.durationMedium);
+      return () => clearTimeout(timerId);
+    }
+  }, [isTopmost]);
+  return targetRef;
 }

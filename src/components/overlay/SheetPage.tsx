@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type Text } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import styled from 'styled-components/native';
 import { layout, radii } from '../../theme/tokens';
@@ -11,7 +11,7 @@ import { Fill, Row } from '../layout';
 import { Touchable } from '../Touchable';
 import { useBottomOffset } from '../useBottomOffset';
 import { SheetContext } from './BottomSheet';
-import { useOverlayBack } from './Overlay';
+import { useOverlayBack, useOverlayFocus } from './Overlay';
 
 interface SheetPageProps {
   title: string;
@@ -76,6 +76,7 @@ export function SheetPage({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const titleRef = useOverlayFocus<Text>();
   useOverlayBack(onBack);
 
   useEffect(() => {
@@ -98,7 +99,7 @@ export function SheetPage({
               </RoundButton>
             )}
             <Fill>
-              <AppText role="heading" variant="headline" numberOfLines={2}>
+              <AppText ref={titleRef} role="heading" variant="headline" numberOfLines={2}>
                 {title}
               </AppText>
             </Fill>

@@ -55,8 +55,17 @@ const Footer = styled(Section)`
   padding-top: 10px;
 `;
 
+/** The negative margins keep the links' touch targets from adding to the footer's height. */
 const Links = styled(Row)`
   justify-content: center;
+  margin: -10px 0px -16px;
+`;
+
+const LinkTarget = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  min-width: ${layout.minTargetSize}px;
+  min-height: ${layout.minTargetSize}px;
 `;
 
 const LinkText = styled(AppText)`
@@ -65,11 +74,11 @@ const LinkText = styled(AppText)`
 
 function Link({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
-    <Touchable role="link" hitSlop={13} onPress={onPress}>
+    <LinkTarget role="link" onPress={onPress}>
       <LinkText variant="footnote" color="textSubtle" maxFontSizeMultiplier={1.4}>
         {label}
       </LinkText>
-    </Touchable>
+    </LinkTarget>
   );
 }
 
