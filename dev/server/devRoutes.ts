@@ -3,7 +3,6 @@ import { buffer, json } from 'node:stream/consumers';
 import { z } from 'zod';
 import { FAULT_NAMES, OPERATIONS } from '../../test/fakeProvider/faults';
 import { decodeProxyHead, encodeProxyHead, PROXY_HEADER, PROXY_PATH } from '../proxyProtocol';
-import { SUPPORT_CHAT_HTML } from '../supportChatPage';
 import type { DemoBackend } from './DemoBackend';
 
 const proxyRequestSchema = z.object({
@@ -52,8 +51,6 @@ const ROUTES: Record<string, Route> = {
   'POST /dev/provider/advance-time': async ({ clock }, request) =>
     clock.advanceTime(timeAdvanceSchema.parse(await json(request)).durationMs),
   'POST /dev/provider/reset': backend => backend.resetProvider(),
-  'GET /dev/support-chat': (_backend, _request, response) =>
-    response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end(SUPPORT_CHAT_HTML),
 };
 
 /**

@@ -37,7 +37,7 @@ export async function runFileOperation<Result>(
   }
 }
 
-export async function ensureDirectory(fs: BlobFileSystem, directory: string): Promise<void> {
+async function ensureDirectory(fs: BlobFileSystem, directory: string): Promise<void> {
   try {
     await fs.mkdir(directory);
   } catch (error) {

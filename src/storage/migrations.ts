@@ -4,7 +4,7 @@ import type { KeyValueStore } from '../platform/keyValueStore';
 export type Migration = (keyValueStore: KeyValueStore) => Promise<Record<string, string>>;
 
 /** `MIGRATIONS[n]` converts format version `n + 1` to `n + 2`. */
-export const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [];
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 

@@ -4,9 +4,9 @@ import type { FakeProvider } from '../fakeProvider/FakeProvider';
 import { createSamplePdf } from '../fixtures/samplePdf';
 import { createFieldNotes } from '../fixtures/sampleText';
 import { expect, test } from './fixtures';
+import { getButton } from './support/getButton';
 import {
   fillNotebook,
-  getButton,
   getJobRow,
   importFiles,
   openQueue,

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
+import { getButton } from './support/getButton';
 import {
   chooseHeaderAction,
   chooseRowAction,
   createFolders,
   dragRow,
   getArchiveFilter,
-  getButton,
   getCenter,
   getPinnedSection,
   getRow,

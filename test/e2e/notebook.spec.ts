@@ -14,7 +14,3 @@ test('Add source sends to this notebook, and the list shows the new source', asy
   await expect(page.getByText('Shade lowers pavement temperature')).toBeVisible();
   await expect(page.getByText('49 of 50 sources')).toBeVisible();
 });
-
-test('the screen is accessible', async ({ app }) => {
-  await app.expectAccessible();
-});

@@ -66,7 +66,7 @@ export class FakeDeepLinks extends FakeEventSource<string> implements DeepLinks 
 }
 
 export class FakePendingShares extends FakeEventSource implements PendingShares {
-  /** As on Android, shares are written directly to the pending-share directory. */
+  /** `writePendingShare` writes directly to the pending-share directory. */
   async collectShares() {}
 }
 
@@ -104,15 +104,12 @@ export class FakeHaptics implements Haptics {
 
 export class FakeExternalApps implements ExternalApps {
   readonly openedUrls: string[] = [];
-  systemSettingsOpenCount = 0;
 
   async openUrl(url: string) {
     this.openedUrls.push(url);
   }
 
-  async openSystemSettings() {
-    this.systemSettingsOpenCount += 1;
-  }
+  async openSystemSettings() {}
 }
 
 export class FakeStoreReview implements StoreReview {

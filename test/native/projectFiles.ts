@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import plist from 'plist';
 
-export const ROOT_DIRECTORY = resolve(__dirname, '../..');
+const ROOT_DIRECTORY = resolve(__dirname, '../..');
 export const ANDROID_DIRECTORY = 'android/app/src/main';
 export const KOTLIN_DIRECTORY = `${ANDROID_DIRECTORY}/java/app/sheaf`;
 

@@ -8,7 +8,7 @@ const { objects: sections, rootObject } = xcode
   .parseSync().hash.project;
 
 export const objectsById = Object.assign({}, ...Object.values(sections));
-export const project = objectsById[rootObject];
+const project = objectsById[rootObject];
 export const getObjects = references => references.map(({ value }) => objectsById[value]);
 
 export const getTarget = (name: string) =>

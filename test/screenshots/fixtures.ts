@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../../dev/server/viteConfig';
 import { test as base, expect } from '../e2e/fixtures';
+import { findAxeViolations } from '../e2e/support/accessibility';
 
 const SCANNED_VARIANT = 'light';
 const MAX_CAPTURE_COUNT = 5;
@@ -26,13 +27,13 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  captureScreen: ({ page, app }, provide, { project }) =>
+  captureScreen: ({ page }, provide, { project }) =>
     provide(async name => {
       const outputDirectory = path.join(PROJECT_DIRECTORY, 'screenshots', project.name);
       await mkdir(outputDirectory, { recursive: true });
       await writeFile(path.join(outputDirectory, `${name}.png`), await captureSettledScreen(page));
       if (project.name === SCANNED_VARIANT) {
-        const violations = await app.findAccessibilityViolations();
+        const violations = await findAxeViolations(page);
         expect.soft(violations, `accessibility of ${name}`).toEqual([]);
       }
     }),

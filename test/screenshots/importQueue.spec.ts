@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { SAMPLE_URLS } from '../../dev/samplePages/samplePages';
+import { getButton } from '../e2e/support/getButton';
 import {
   exhaustRetries,
   fillNotebook,
-  getButton,
   getJobRow,
   importFiles,
   openQueue,

@@ -1,10 +1,10 @@
+import { getButton } from '../e2e/support/getButton';
 import {
   chooseHeaderAction,
   chooseRowAction,
   createFolders,
   dragRow,
   getArchiveFilter,
-  getButton,
   getRow,
   openRowMenu,
   pickLayoutFile,

@@ -24,6 +24,7 @@ import { createDeviceStore, type DeviceState } from './deviceState';
 import { ProxyTransport } from './ProxyTransport';
 
 const TOTAL_MEMORY_BYTES = 6_000_000_000;
+const UPLOAD_DURATION_MS = 1_000;
 
 /** Returns the preview's services, and the handles that the dev panel and tests control. */
 export async function createBrowserDevice() {
@@ -62,6 +63,7 @@ export async function createBrowserDevice() {
     secureStore: browserSecureStore,
     webCookieStore: new FakeWebCookieStore(),
   } satisfies Services;
+  services.httpClient.uploadDurationMs = UPLOAD_DURATION_MS;
 
   function applyConditions(state: DeviceState): void {
     const isOnline = state.isOnline && navigator.onLine;
@@ -74,7 +76,6 @@ export async function createBrowserDevice() {
     }
     fileSystem.isDiskFull = state.isDiskFull;
     services.billingService.setOutcome(state.storeOutcome);
-    services.httpClient.uploadDurationMs = state.uploadDurationMs;
     const connectionType = state.isWifi ? 'wifi' : 'cellular';
     document.documentElement.dataset.network = isOnline ? connectionType : 'offline';
   }

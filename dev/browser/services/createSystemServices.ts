@@ -6,7 +6,7 @@ type SystemServices = Pick<
   'backgroundWork' | 'externalApps' | 'haptics' | 'notifications' | 'storeReview'
 >;
 
-/** Returns the services that only record their calls in `deviceStore`. No link is opened. */
+/** Returns services without an effect. `deviceStore` records the calls that the dev panel shows. */
 export function createSystemServices(
   { getState, setState }: DeviceStore,
   subscribeToTaps: Services['notifications']['subscribeToTaps'],
@@ -20,12 +20,9 @@ export function createSystemServices(
     },
     externalApps: {
       openUrl: async url => setState({ openedUrls: [...getState().openedUrls, url] }),
-      openSystemSettings: async () =>
-        setState({ systemSettingsOpenCount: getState().systemSettingsOpenCount + 1 }),
+      openSystemSettings: async () => undefined,
     },
-    haptics: {
-      playEffect: effect => setState({ playedHaptics: [...getState().playedHaptics, effect] }),
-    },
+    haptics: { playEffect: () => undefined },
     notifications: {
       hasPermission,
       subscribeToTaps,

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BackgroundProgress, CompletionNotification } from '../../../src/platform/background';
-import type { HapticEffect } from '../../../src/platform/deviceServices';
 import type { FakeBillingService } from '../../FakeBillingService';
 
 const DEVICE_STATE_KEY = 'device';
@@ -15,8 +14,6 @@ export interface DeviceConditions {
   isDiskFull: boolean;
   notificationPermission: 'undetermined' | 'granted' | 'denied';
   storeOutcome: StoreOutcome;
-  /** The time that sending one file takes. */
-  uploadDurationMs: number;
   clockOffsetMs: number;
 }
 
@@ -25,9 +22,7 @@ export interface DeviceActivity {
   shownNotifications: CompletionNotification[];
   backgroundProgress: BackgroundProgress | null;
   openedUrls: string[];
-  playedHaptics: HapticEffect[];
   ratingPromptCount: number;
-  systemSettingsOpenCount: number;
 }
 
 export type DeviceState = DeviceConditions & DeviceActivity;
@@ -40,14 +35,11 @@ const INITIAL_STATE: DeviceState = {
   isDiskFull: false,
   notificationPermission: 'undetermined',
   storeOutcome: 'success',
-  uploadDurationMs: 1_000,
   clockOffsetMs: 0,
   shownNotifications: [],
   backgroundProgress: null,
   openedUrls: [],
-  playedHaptics: [],
   ratingPromptCount: 0,
-  systemSettingsOpenCount: 0,
 };
 
 /** The state survives a reload, except for what a launch of the app resets. */
@@ -57,7 +49,6 @@ export function createDeviceStore(): DeviceStore {
     ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}'),
     isForeground: true,
     backgroundProgress: null,
-    playedHaptics: [],
   }));
   store.subscribe(state => localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state)));
   return store;

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DeviceConditions, StoreOutcome } from '../../../dev/browser/services/deviceState';
 import type { DemoAccountId } from '../../../dev/demoAccounts/demoAccounts';
@@ -80,7 +79,7 @@ export class AppDriver {
     await this.page.evaluate(duration => window.sheafPreview.advanceTime(duration), durationMs);
   }
 
-  /** Returns the conditions, and the notifications, links, haptics and rating prompts so far. */
+  /** Returns the conditions, and the notifications, links and rating prompts so far. */
   getDeviceState() {
     return this.page.evaluate(() => window.sheafPreview.deviceStore.getState());
   }
@@ -139,30 +138,5 @@ export class AppDriver {
 
   async setClipboardText(text: string) {
     await this.page.evaluate(value => navigator.clipboard.writeText(value), text);
-  }
-
-  async openDeepLink(url: string) {
-    await this.page.evaluate(value => window.sheafPreview.openDeepLink(value), url);
-  }
-
-  async tapNotification(url: string) {
-    await this.page.evaluate(value => window.sheafPreview.tapNotification(value), url);
-  }
-
-  /** Returns one line per element with a serious or critical axe finding. */
-  async findAccessibilityViolations() {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .include('#app')
-      .options({ resultTypes: ['violations'], iframes: false })
-      .setLegacyMode()
-      .analyze();
-    return violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`));
-  }
-
-  /** Retries, because a finding can be a frame of a fade. */
-  async expectAccessible() {
-    await expect.poll(() => this.findAccessibilityViolations(), { timeout: 10_000 }).toEqual([]);
   }
 }

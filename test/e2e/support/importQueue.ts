@@ -2,11 +2,9 @@ import { expect, type Page } from '@playwright/test';
 import { RETRY_DELAYS_MS } from '../../../src/imports/queue/retryPolicy';
 import type { FakeProvider } from '../../fakeProvider/FakeProvider';
 import type { AppDriver, TestFile } from './AppDriver';
+import { getButton } from './getButton';
 import { getQuickPanel, sendDraft, sendText } from './quickPanel';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { openSetting } from './settings';
 
 /** A row's name is its title, its status and its details. */
 export function getJobRow(page: Page, title: string, status = '') {
@@ -33,8 +31,7 @@ export async function importFiles(
 }
 
 export async function setMegabyteLimit(page: Page, megabyteCount: number) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Split files at' }).click();
+  await openSetting(page, 'Split files at');
   await page.getByRole('textbox', { name: 'Megabytes per part' }).fill(String(megabyteCount));
   await getButton(page, 'Save').click();
 }

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
+import { getButton } from './getButton';
 
 const POINTER_STEP_COUNT = 8;
 const ACTIVATION_OFFSET = 3;
@@ -9,10 +10,6 @@ export function getRow(page: Page, title: string, role: 'button' | 'checkbox' = 
   const escapedTitle = title.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
   // A pinned item also has a card, which comes before its row.
   return page.getByRole(role, { name: new RegExp(`^${escapedTitle}, `) }).last();
-}
-
-export function getButton(scope: Page | Locator, name: string) {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export function getPinnedSection(page: Page) {

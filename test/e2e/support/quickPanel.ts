@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { getButton } from './getButton';
 
 export function getQuickPanel(page: Page) {
   return page.getByRole('dialog', { name: 'Add source' });
@@ -9,7 +10,7 @@ export function getPanelField(page: Page, name: 'Text' | 'Title' | 'Web link') {
 }
 
 export function getPanelButton(page: Page, name: string | RegExp) {
-  return getQuickPanel(page).getByRole('button', { name, exact: true });
+  return getButton(getQuickPanel(page), name);
 }
 
 /** Taps the tab bar's "+" button. */

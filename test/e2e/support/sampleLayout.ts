@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { FakeProvider } from '../../fakeProvider/FakeProvider';
 import type { AppDriver } from './AppDriver';
-import { getButton, getRow, pickLayoutFile } from './library';
+import { getButton } from './getButton';
+import { getRow, pickLayoutFile } from './library';
 
 const FOLDERS = [
   { name: 'Thesis', tint: 'green' },
