@@ -118,6 +118,11 @@ module.exports = {
             message: 'State belongs in an object that the entry point creates.',
           },
           {
+            selector:
+              'JSXText[value=/\\w/], JSXAttribute[name.name=/^(aria-label|label|message|placeholder|title)$/] > Literal',
+            message: 'Text that users see comes from src/i18n.',
+          },
+          {
             selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
             message: 'A workaround for the browser preview belongs in dev/.',
           },

@@ -3,6 +3,7 @@ import type { Translation } from './translationTypes';
 
 export const es: Translation = {
   app: {
+    name: 'Sheaf',
     tabs: {
       library: 'Biblioteca',
       queue: 'Cola',
@@ -10,6 +11,7 @@ export const es: Translation = {
       queueWithCount_other: 'Cola, {{count, number}} fuentes en curso',
       settings: 'Ajustes',
     },
+    disclaimer: 'Sheaf es independiente y no está afiliado a Google.',
     writeFailed: 'No se pudo guardar en este teléfono. Libera espacio e inténtalo de nuevo.',
     invalidRecords:
       'No se pudieron leer algunos datos guardados. Se han apartado, no se han eliminado.',
@@ -55,6 +57,7 @@ export const es: Translation = {
     undo: 'Deshacer',
     addSource: 'Añadir fuente',
     untitledNotebook: 'Cuaderno sin título',
+    addedToQueue: 'Añadido a la cola',
     sourceCount_one: '{{count, number}} fuente',
     sourceCount_other: '{{count, number}} fuentes',
     characterCount_one: '{{count, number}} carácter',
@@ -374,7 +377,6 @@ export const es: Translation = {
       yearly: '{{price}} al año. Se renueva hasta que canceles.',
     },
     terms: 'Condiciones',
-    privacy: 'Privacidad',
     problem: {
       unavailable: 'La tienda no está disponible',
       purchaseFailed: 'No se completó la compra',
@@ -495,7 +497,6 @@ export const es: Translation = {
     },
     moveTitle: 'Enviar a otro cuaderno',
     resendTitle: 'Enviar otra copia a',
-    resent: 'Añadido a la cola',
     deleteDialog: {
       title: '¿Eliminar la copia local?',
       message: 'Se quita de Sheaf. Lo que ya se envió sigue en tu cuaderno.',
@@ -681,7 +682,6 @@ export const es: Translation = {
       lastUsed: 'Último usado · {{usage}}',
     },
     send: 'Enviar',
-    sent: 'Añadido a la cola',
     sentWithoutFiles_one:
       'Añadido a la cola, salvo {{count, number}} archivo que no se puede enviar',
     sentWithoutFiles_other:
@@ -780,7 +780,6 @@ export const es: Translation = {
       version: 'Versión {{version}}',
       description:
         'Carpetas, fijados y un archivo para Gemini Notebook, y una forma rápida de añadir fuentes.',
-      disclaimer: 'Sheaf es independiente y no está afiliado a Google.',
     },
     privacy: {
       title: 'Privacidad',
@@ -842,7 +841,6 @@ export const es: Translation = {
         title: 'Privado por diseño',
         message: 'Sin cuenta ni servidor de Sheaf.',
       },
-      disclaimer: 'Sheaf es independiente y no está afiliado a Google.',
     },
     offline: {
       title: 'Conéctate para iniciar sesión',
@@ -887,9 +885,6 @@ export const es: Translation = {
     intendedFor: 'Para <notebook/>',
     openLink: 'Abrir {{url}}',
     types: {
-      text: 'Texto',
-      markdown: 'Markdown',
-      webPage: 'Página web',
       link: 'Enlace',
     },
     steps: {

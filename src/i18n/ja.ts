@@ -3,12 +3,14 @@ import type { TranslationWithoutSingulars } from './translationTypes';
 
 export const ja: TranslationWithoutSingulars = {
   app: {
+    name: 'Sheaf',
     tabs: {
       library: 'ライブラリ',
       queue: 'キュー',
       queueWithCount_other: 'キュー、{{count, number}}件のソースを処理中',
       settings: '設定',
     },
+    disclaimer: 'Sheafは独立したアプリで、Googleとは関係ありません。',
     writeFailed: 'この端末に保存できませんでした。空き容量を増やして、もう一度お試しください。',
     invalidRecords: '保存データの一部を読み込めませんでした。削除せずに保管しています。',
     linkFailed: 'リンクを開けませんでした。',
@@ -50,6 +52,7 @@ export const ja: TranslationWithoutSingulars = {
     undo: '元に戻す',
     addSource: 'ソースを追加',
     untitledNotebook: '無題のノートブック',
+    addedToQueue: 'キューに追加しました',
     sourceCount_other: 'ソース{{count, number}}件',
     characterCount_other: '{{count, number}}文字',
     time: {
@@ -361,7 +364,6 @@ export const ja: TranslationWithoutSingulars = {
       yearly: '年額{{price}}。解約するまで自動更新されます。',
     },
     terms: '利用規約',
-    privacy: 'プライバシー',
     problem: {
       unavailable: 'ストアを利用できません',
       purchaseFailed: '購入を完了できませんでした',
@@ -478,7 +480,6 @@ export const ja: TranslationWithoutSingulars = {
     },
     moveTitle: '別のノートブックに送信',
     resendTitle: 'コピーの送信先',
-    resent: 'キューに追加しました',
     deleteDialog: {
       title: '端末から削除しますか？',
       message: 'Sheafから削除します。送信済みの内容はノートブックに残ります。',
@@ -661,7 +662,6 @@ export const ja: TranslationWithoutSingulars = {
       lastUsed: '前回使用 · {{usage}}',
     },
     send: '送信',
-    sent: 'キューに追加しました',
     sentWithoutFiles_other: '送信できない{{count, number}}件のファイルを除き、キューに追加しました',
     view: '表示',
     offlineHint: '再接続すると送信されます。',
@@ -752,7 +752,6 @@ export const ja: TranslationWithoutSingulars = {
       title: 'このアプリについて',
       version: 'バージョン{{version}}',
       description: 'Gemini Notebookにフォルダ、ピン留め、アーカイブを。ソースの追加もすばやく。',
-      disclaimer: 'Sheafは独立したアプリで、Googleとは関係ありません。',
     },
     privacy: {
       title: 'プライバシー',
@@ -814,7 +813,6 @@ export const ja: TranslationWithoutSingulars = {
         title: 'プライバシー重視の設計',
         message: 'Sheafのアカウントもサーバーもありません。',
       },
-      disclaimer: 'Sheafは独立したアプリで、Googleとは関係ありません。',
     },
     offline: {
       title: 'ログインには接続が必要です',
@@ -861,9 +859,6 @@ export const ja: TranslationWithoutSingulars = {
     intendedFor: '送信先：<notebook/>',
     openLink: '{{url}}を開く',
     types: {
-      text: 'テキスト',
-      markdown: 'Markdown',
-      webPage: 'ウェブページ',
       link: 'リンク',
     },
     steps: {

@@ -3,12 +3,14 @@ import type { TranslationWithoutSingulars } from './translationTypes';
 
 export const zh: TranslationWithoutSingulars = {
   app: {
+    name: 'Sheaf',
     tabs: {
       library: '资料库',
       queue: '队列',
       queueWithCount_other: '队列，{{count, number}} 个来源正在处理',
       settings: '设置',
     },
+    disclaimer: 'Sheaf 是独立应用，与 Google 无关联。',
     writeFailed: '无法保存到此手机。请释放一些空间后重试。',
     invalidRecords: '部分已存数据无法读取。这些数据已另行保留，未被删除。',
     linkFailed: '无法打开链接。',
@@ -48,6 +50,7 @@ export const zh: TranslationWithoutSingulars = {
     undo: '撤销',
     addSource: '添加来源',
     untitledNotebook: '未命名笔记本',
+    addedToQueue: '已加入队列',
     sourceCount_other: '{{count, number}} 个来源',
     characterCount_other: '{{count, number}} 个字符',
     time: {
@@ -351,7 +354,6 @@ export const zh: TranslationWithoutSingulars = {
       yearly: '每年 {{price}}。取消前将自动续订。',
     },
     terms: '条款',
-    privacy: '隐私',
     problem: {
       unavailable: '商店不可用',
       purchaseFailed: '购买未成功',
@@ -467,7 +469,6 @@ export const zh: TranslationWithoutSingulars = {
     },
     moveTitle: '发送到其他笔记本',
     resendTitle: '再发送一份到',
-    resent: '已加入队列',
     deleteDialog: {
       title: '要删除本地副本吗？',
       message: '这会将其从 Sheaf 中移除。已发送的内容仍保留在笔记本中。',
@@ -638,7 +639,6 @@ export const zh: TranslationWithoutSingulars = {
       lastUsed: '上次使用 · {{usage}}',
     },
     send: '发送',
-    sent: '已加入队列',
     sentWithoutFiles_other: '已加入队列，{{count, number}} 个无法发送的文件除外',
     view: '查看',
     offlineHint: '重新联网后将自动发送。',
@@ -729,7 +729,6 @@ export const zh: TranslationWithoutSingulars = {
       title: '关于',
       version: '版本 {{version}}',
       description: '为 Gemini Notebook 带来文件夹、置顶和归档，还能快速添加来源。',
-      disclaimer: 'Sheaf 是独立应用，与 Google 无关联。',
     },
     privacy: {
       title: '隐私',
@@ -789,7 +788,6 @@ export const zh: TranslationWithoutSingulars = {
         title: '隐私至上',
         message: '没有 Sheaf 账号，也没有 Sheaf 服务器。',
       },
-      disclaimer: 'Sheaf 是独立应用，与 Google 无关联。',
     },
     offline: {
       title: '联网后即可登录',
@@ -833,9 +831,6 @@ export const zh: TranslationWithoutSingulars = {
     intendedFor: '目标：<notebook/>',
     openLink: '打开 {{url}}',
     types: {
-      text: '文本',
-      markdown: 'Markdown',
-      webPage: '网页',
       link: '链接',
     },
     steps: {

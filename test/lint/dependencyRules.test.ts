@@ -57,6 +57,7 @@ test.each([
   ],
   ['src/api/probe.ts', 'export let count = 0;', 'no-restricted-syntax'],
   ['src/hooks/probe.ts', "export const isWeb = Platform.OS === 'web';", 'no-restricted-syntax'],
+  ['src/hooks/probe.tsx', 'export const text = <>Send</>;', 'no-restricted-syntax'],
   ['src/api/probe.test.ts', "jest.mock('./bootstrap');", 'no-restricted-syntax'],
   ['src/api/probe.ts', "console.log('cookie');", 'no-console'],
   ['src/api/probe.ts', "void fetch('/');", 'no-restricted-globals'],

@@ -12,7 +12,7 @@ function listShingles(text: string) {
 }
 
 /** `precision` is `NaN` for an empty output. */
-export function scorePage(expectedText: string, markdown: string) {
+function scorePage(expectedText: string, markdown: string) {
   const expectedShingles = listShingles(expectedText);
   const actualShingles = listShingles(renderVisibleText(markdown));
   const unmatchedCounts = new Map<string, number>();

@@ -10,7 +10,7 @@ const ANCHOR_GAP = 6;
 const clampValue = (value: number, min: number, max: number): number =>
   Math.max(min, Math.min(value, max));
 
-/** Places a menu below `anchor` at its right edge, or above it, and always inside `bounds`. */
+/** Positions a menu below `anchor` at its right edge, or above it, and always inside `bounds`. */
 export function getMenuPosition(
   anchor: Rectangle,
   menu: { width: number; height: number },

@@ -1,4 +1,5 @@
 export const app = {
+  name: 'Sheaf',
   tabs: {
     library: 'Library',
     queue: 'Queue',
@@ -6,6 +7,7 @@ export const app = {
     queueWithCount_other: 'Queue, {{count, number}} sources in progress',
     settings: 'Settings',
   },
+  disclaimer: 'Sheaf is independent and not affiliated with Google.',
   writeFailed: 'Couldn’t save to this phone. Free up some storage and try again.',
   invalidRecords: 'Some saved data couldn’t be read. It was set aside, not deleted.',
   linkFailed: 'Couldn’t open the link.',

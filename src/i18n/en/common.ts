@@ -16,6 +16,7 @@ export const common = {
   undo: 'Undo',
   addSource: 'Add source',
   untitledNotebook: 'Untitled notebook',
+  addedToQueue: 'Added to the queue',
   sourceCount_one: '{{count, number}} source',
   sourceCount_other: '{{count, number}} sources',
   characterCount_one: '{{count, number}} character',

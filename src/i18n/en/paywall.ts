@@ -43,7 +43,6 @@ export const paywall = {
     yearly: '{{price}} a year. Renews until you cancel.',
   },
   terms: 'Terms',
-  privacy: 'Privacy',
   problem: {
     unavailable: 'The store isn’t available',
     purchaseFailed: 'The purchase didn’t go through',

@@ -65,7 +65,6 @@ export const queue = {
   },
   moveTitle: 'Send to another notebook',
   resendTitle: 'Send a second copy to',
-  resent: 'Added to the queue',
   deleteDialog: {
     title: 'Delete local copy?',
     message: 'This removes it from Sheaf. Anything already sent stays in your notebook.',

@@ -38,7 +38,6 @@ export const quickPanel = {
     lastUsed: 'Last used · {{usage}}',
   },
   send: 'Send',
-  sent: 'Added to the queue',
   sentWithoutFiles_one: 'Added to the queue, without {{count, number}} file that can’t be sent',
   sentWithoutFiles_other: 'Added to the queue, without {{count, number}} files that can’t be sent',
   view: 'View',

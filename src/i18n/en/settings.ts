@@ -40,7 +40,6 @@ export const settings = {
     version: 'Version {{version}}',
     description:
       'Folders, pins and an archive for Gemini Notebook, and a quick way to add sources.',
-    disclaimer: 'Sheaf is independent and not affiliated with Google.',
   },
   privacy: {
     title: 'Privacy',

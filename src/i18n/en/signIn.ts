@@ -21,7 +21,6 @@ export const signIn = {
     organize: { title: 'Folders, pins and an archive', message: 'Tidy up anywhere, even offline.' },
     send: { title: 'Send from any app', message: 'Share text or a link, then pick a notebook.' },
     privacy: { title: 'Private by design', message: 'No Sheaf account and no Sheaf server.' },
-    disclaimer: 'Sheaf is independent and not affiliated with Google.',
   },
   offline: { title: 'Connect to sign in', message: 'Your folders on this phone still work.' },
   failure: {

@@ -5,9 +5,6 @@ export const sourceDetail = {
   intendedFor: 'For <notebook/>',
   openLink: 'Open {{url}}',
   types: {
-    text: 'Text',
-    markdown: 'Markdown',
-    webPage: 'Web page',
     link: 'Link',
   },
   steps: {

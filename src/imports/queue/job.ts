@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { FILE_ERROR_CODES } from '../files/fileError';
 import { FILE_EXTENSIONS } from '../files/fileFormats';
 
-export const JOB_ERROR_CODES = [
+const JOB_ERROR_CODES = [
   /** No connection to the provider, a lost connection or a timeout. */
   'network',
   'serverError',

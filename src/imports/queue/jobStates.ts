@@ -6,7 +6,7 @@ import type { Job, JobState } from './job';
  * The normal path is queued → converting → chunking → uploading → done. A job skips the steps that
  * it does not need, and returns to `queued` whenever it has to wait.
  */
-export const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
+const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
   // Waiting for its turn, the network, sign-in, Wi-Fi, a retry or the outcome of an add.
   queued: ['converting', 'chunking', 'uploading', 'done', 'failed', 'cancelled'],
   // Fetching a page and extracting its article.

@@ -24,7 +24,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
     <ScrollScreen title={t('settings.about.title')} onBack={navigation.goBack}>
       <Section>
         <AppLogo size={84} />
-        <AppText variant="title">Sheaf</AppText>
+        <AppText variant="title">{t('app.name')}</AppText>
         <AppText variant="label" color="textSubtle">
           {t('settings.about.version', { version: deviceInfo.appVersion })}
         </AppText>
@@ -48,7 +48,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
       </SettingsCard>
       <Section>
         <AppText variant="footnote" color="textSubtle" align="center">
-          {t('settings.about.disclaimer')}
+          {t('app.disclaimer')}
         </AppText>
       </Section>
     </ScrollScreen>

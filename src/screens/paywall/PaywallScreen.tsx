@@ -212,7 +212,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             <Link label={t('paywall.terms')} onPress={() => openUrl(termsUrl)} />
           )}
           <Link
-            label={t('paywall.privacy')}
+            label={t('settings.privacy.title')}
             onPress={() => navigation.navigate('Privacy', { isModal: true })}
           />
         </Links>

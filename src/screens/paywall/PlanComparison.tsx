@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Fill, Row } from '../../components/layout';
 import { SettingsCard } from '../../components/SettingsCard';
+import { useFormatters } from '../../i18n/useFormatters';
 
 const FEATURES = [
   'text',
@@ -58,6 +59,7 @@ function ValueCell({ value, isPro }: { value: CellValue; isPro: boolean }): Reac
 /** Built from `PLAN_LIMITS`, so that it lists only what the plans do. */
 export function PlanComparison(): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const unlimited = t('paywall.comparison.unlimited');
 
   function getValues(limits: PlanLimits): Record<(typeof FEATURES)[number], CellValue> {
@@ -67,7 +69,7 @@ export function PlanComparison(): ReactElement {
       files: limits.canSendFiles && unlimited,
       splitting: limits.canSplit,
       batchImport: limits.canBatchImport,
-      folders: maxFolderCount === Infinity ? unlimited : String(maxFolderCount),
+      folders: maxFolderCount === Infinity ? unlimited : formatNumber(maxFolderCount),
       nesting: maxFolderDepth > 1 && t('paywall.comparison.levels', { levelCount: maxFolderDepth }),
       support: limits.hasPrioritySupport,
     };

@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Fill, Row, Separator } from '../../components/layout';
 import { useContextMenu } from '../../components/overlay/ContextMenu';
 import { ProgressBar } from '../../components/ProgressBar';
+import { Spinner } from '../../components/Spinner';
 import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow';
 import { Tile } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
@@ -22,7 +23,6 @@ import { layout, typography } from '../../theme/tokens';
 import { listAllActionNames, listMainActionNames } from '../shared/jobs/jobActionNames';
 import { useJobAction } from '../shared/jobs/JobActionsProvider';
 import { getJobIcon, isNotebookFailure } from '../shared/jobs/jobPresentation';
-import { Spinner } from '../shared/jobs/Spinner';
 import { useJobStatus, type JobStatus } from '../shared/jobs/useJobStatus';
 import { useNotebookTitle } from '../shared/jobs/useNotebookTitle';
 
@@ -63,8 +63,8 @@ const Bar = styled(ProgressBar)`
 
 const Chips = styled(Row)`
   flex-wrap: wrap;
-  margin-top: -3px;
-  padding: 0px ${layout.screenMargin}px 11px ${TEXT_INSET}px;
+  margin-top: -7px;
+  padding: 4px ${layout.screenMargin}px 11px ${TEXT_INSET}px;
 `;
 
 const Hairline = styled(Separator)`

@@ -3,9 +3,6 @@ import { renderQueue } from '../../../test/queue/renderQueue';
 import { advanceTime } from '../../../test/renderApp';
 import { RETRY_DELAYS_MS } from '../../imports/queue/retryPolicy';
 
-// Keeps the lists' batching timers from firing outside `act`.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-
 const getRow = (name: RegExp) => screen.getByRole('button', { name });
 
 async function failByNetwork({ services, sendText }) {

@@ -6,13 +6,13 @@ import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Column, Row, Separator } from '../../components/layout';
+import { InlineAction } from '../../components/InlineAction';
+import { Row, Separator } from '../../components/layout';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Attachment } from '../../imports/drafts/draft';
 import { formatLink } from '../../imports/drafts/links';
 import { resolveFileFormat } from '../../imports/files/fileFormats';
 import { radii } from '../../theme/tokens';
-import { InlineAction } from './InlineAction';
 import { ItemRow, ItemSummary } from './ItemRow';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -28,7 +28,6 @@ const Card = styled.View`
 const TitleRow = styled(Row).attrs({ $gap: 8 })`
   flex-wrap: wrap;
   justify-content: space-between;
-  padding-top: 4px;
 `;
 
 interface ItemListProps<Item> {
@@ -55,7 +54,7 @@ function ItemList<Item>({
     return null;
   }
   return (
-    <Column $gap={8}>
+    <View>
       {items.length > 1 && (
         <TitleRow>
           <AppText role="heading" variant="label" color="textSupporting">
@@ -84,7 +83,7 @@ function ItemList<Item>({
           </>
         )}
       </Card>
-    </Column>
+    </View>
   );
 }
 

@@ -49,11 +49,12 @@ const Chips = styled(Fill)`
   flex-direction: row;
   flex-wrap: wrap;
   gap: 8px;
+  padding: 4px 0px;
 `;
 
 const UnsentButton = styled(Button)`
   align-self: flex-start;
-  margin-bottom: 4px;
+  margin: 2px 0px 4px;
 `;
 
 const SendButton = styled(Button)<{ $hasGap: boolean }>`

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
+import { InlineAction } from '../../components/InlineAction';
 import { Row, Separator } from '../../components/layout';
 import { usePlatformComponents } from '../../components/platformComponents';
 import { TextField } from '../../components/TextField';
@@ -10,7 +11,6 @@ import { useTextInputTheme } from '../../components/useTextInputTheme';
 import { isBlank, MAX_TITLE_LENGTH, type Draft } from '../../imports/drafts/draft';
 import type { DraftEdit } from '../../imports/drafts/draftsTypes';
 import { layout, typography } from '../../theme/tokens';
-import { InlineAction } from './InlineAction';
 
 /** A native text input lays out all of its text, which freezes the screen above this length. */
 const MAX_EDITABLE_LENGTH = 50_000;

@@ -27,7 +27,7 @@ export function QuickPanel(): ReactElement {
     }
     return skippedFileCount > 0
       ? t('quickPanel.sentWithoutFiles', { count: skippedFileCount })
-      : t('quickPanel.sent');
+      : t('common.addedToQueue');
   }
 
   function confirmSend(result: SendResult): void {

@@ -14,6 +14,7 @@ import { countSources, getDraftSources } from '../../imports/drafts/draftSources
 import { formatLink } from '../../imports/drafts/links';
 import { findNotebook } from '../../library/layout';
 import { layout } from '../../theme/tokens';
+import { joinDetails } from '../shared/joinDetails';
 import { ItemSummary } from './ItemRow';
 
 interface UnsentDraftRowProps {
@@ -63,13 +64,11 @@ export function UnsentDraftRow({ draft, onOpen, onDiscard }: UnsentDraftRowProps
   const hasError = sources.problem !== null && sources.problem !== 'copyInProgress';
   const detail = hasError
     ? t('quickPanel.unsent.needsAttention')
-    : [
+    : joinDetails(
         formatRelativeTime(draft.createdAt),
         sourceCount > 1 && t('common.sourceCount', { count: sourceCount }),
         notebook?.title,
-      ]
-        .filter(Boolean)
-        .join(' · ');
+      );
 
   return (
     <Container>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import type { SignInFailure } from '../../account/signInFailure';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
@@ -11,6 +11,7 @@ import { HeaderButton, HeaderCapsule } from '../../components/HeaderButton';
 import { Icon } from '../../components/Icon';
 import { Column, Fill, Row } from '../../components/layout';
 import { usePlatformComponents } from '../../components/platformComponents';
+import { Spinner } from '../../components/Spinner';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBackHandler } from '../../components/useBackHandler';
 import { useBottomOffset } from '../../components/useBottomOffset';
@@ -60,11 +61,10 @@ const Center = styled(Fill)`
 
 function VerificationStatus(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   useAnnouncement(t('signIn.page.verifying'));
   return (
     <Center>
-      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      <Spinner size="large" />
       <AppText variant="callout" color="textSubtle" align="center">
         {t('signIn.page.verifying')}
       </AppText>

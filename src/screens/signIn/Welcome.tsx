@@ -110,7 +110,7 @@ export function Welcome({ banner, children }: WelcomeProps): ReactElement {
         {banner}
         {children}
         <Disclaimer variant="footnote" color="textSubtle" align="center">
-          {t('signIn.welcome.disclaimer')}
+          {t('app.disclaimer')}
         </Disclaimer>
       </Column>
     </ScrollView>

@@ -6,11 +6,11 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Fill, Row, Separator } from '../../components/layout';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Spinner } from '../../components/Spinner';
 import { useFormatters } from '../../i18n/useFormatters';
 import { formatChunkTitle } from '../../imports/files/fileFormats';
 import type { Chunk, Job } from '../../imports/queue/job';
-import { joinDetails } from '../shared/jobs/jobPresentation';
-import { Spinner } from '../shared/jobs/Spinner';
+import { joinDetails } from '../shared/joinDetails';
 import { CardSegment } from './CardSegment';
 
 const STATUS_ICONS = {

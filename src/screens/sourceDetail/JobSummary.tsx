@@ -15,9 +15,10 @@ import type { Job, JobErrorCode } from '../../imports/queue/job';
 import { isJobActive } from '../../imports/queue/jobStates';
 import { PROVIDER_SOURCE_LIMITS } from '../../settings/chunkLimits';
 import { layout, radii } from '../../theme/tokens';
-import { getFailureTone, joinDetails } from '../shared/jobs/jobPresentation';
+import { getFailureTone } from '../shared/jobs/jobPresentation';
 import { useJobStatus } from '../shared/jobs/useJobStatus';
 import { useNotebookTitle } from '../shared/jobs/useNotebookTitle';
+import { joinDetails } from '../shared/joinDetails';
 import { listJobSteps } from './jobSteps';
 import { StatusSteps } from './StatusSteps';
 
@@ -40,12 +41,12 @@ const LinkRow = styled(Touchable)`
 
 function getTypeLabel(t: TFunction, job: Job): string {
   if (job.kind === 'url') {
-    return t(job.isLinkSource ? 'sourceDetail.types.link' : 'sourceDetail.types.webPage');
+    return t(job.isLinkSource ? 'sourceDetail.types.link' : 'notebook.sourceType.webPage');
   }
   if (job.extension === 'txt') {
-    return t('sourceDetail.types.text');
+    return t('notebook.sourceType.text');
   }
-  return job.extension === 'md' ? t('sourceDetail.types.markdown') : job.extension.toUpperCase();
+  return job.extension === 'md' ? t('notebook.sourceType.markdown') : job.extension.toUpperCase();
 }
 
 function getDestinationKey(job: Job) {

@@ -57,7 +57,7 @@ const NOTICE_KEYS = {
   failed: ['sourceDetail.preview.failed', null],
 } as const;
 
-/** Takes the place of the text, while it loads or if there is none. */
+/** Replaces the text while it loads or if there is none. */
 export function PreviewNotice({ job, name }: { job: Job; name: PreviewNoticeName }): ReactElement {
   const { t } = useTranslation();
   if (name === 'loading') {

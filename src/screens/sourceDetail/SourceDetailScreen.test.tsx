@@ -4,9 +4,6 @@ import { createFieldNotes } from '../../../test/fixtures/sampleText';
 import { NOTEBOOK_TITLE, renderQueue } from '../../../test/queue/renderQueue';
 import { advanceTime } from '../../../test/renderApp';
 
-// Keeps the lists' batching timers from firing outside `act`.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-
 async function openTextSource(text) {
   const app = await renderQueue();
   await app.sendText(text);

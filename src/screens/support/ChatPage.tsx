@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { usePlatformComponents } from '../../components/platformComponents';
+import { Spinner } from '../../components/Spinner';
 import { useBottomOffset } from '../../components/useBottomOffset';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -40,7 +41,6 @@ interface ChatPageProps {
 
 export function ChatPage({ url, onFailure }: ChatPageProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { account } = useRuntime();
   const { WebPage } = usePlatformComponents();
   const openUrl = useOpenUrl();
@@ -79,7 +79,7 @@ export function ChatPage({ url, onFailure }: ChatPageProps): ReactElement {
         )}
         {phase !== 'loaded' && (
           <LoadingCover>
-            <ActivityIndicator aria-hidden color={colors.accent} />
+            <Spinner />
             <AppText variant="callout" color="textSubtle">
               {t('support.connecting')}
             </AppText>

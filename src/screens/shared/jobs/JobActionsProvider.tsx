@@ -104,7 +104,7 @@ export function JobActionsProvider({
       return;
     }
     await queue.resendJob(job.id, notebookRemoteId);
-    showToast({ message: t('queue.resent') });
+    showToast({ message: t('common.addedToQueue') });
     onJobSuperseded?.();
   }
 

@@ -54,8 +54,3 @@ export function isNotebookFailure(errorCode: JobErrorCode | null): boolean {
     errorCode === 'notebookReadOnly'
   );
 }
-
-/** Joins independent facts, as in "3 parts · Urban heat islands". */
-export function joinDetails(...details: Array<string | null | false>): string {
-  return details.filter(Boolean).join(' · ');
-}

@@ -3,6 +3,6 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 /** Decorative: the text beside it says what is running. */
-export function Spinner(): ReactElement {
-  return <ActivityIndicator aria-hidden color={useTheme().colors.accent} />;
+export function Spinner({ size }: { size?: 'large' }): ReactElement {
+  return <ActivityIndicator aria-hidden size={size} color={useTheme().colors.accent} />;
 }
