@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { SessionCredentials } from '../api/providerSession';
 import { createSerialExecutor } from '../platform/createSerialExecutor';
 import type { SecureStore } from '../platform/deviceServices';
+import { parseRecord } from '../storage/recordStore';
 
 export interface StoredSession extends SessionCredentials {
   obtainedAt: number;
@@ -23,14 +24,6 @@ const storedSessionSchema = z.object({
   rotationAttemptedAt: z.number(),
 });
 
-function parseSession(secret: string): StoredSession | null {
-  try {
-    return storedSessionSchema.parse(JSON.parse(secret));
-  } catch {
-    return null;
-  }
-}
-
 export function createSessionKeychain(secureStore: SecureStore): SessionKeychain {
   const runSerially = createSerialExecutor();
   return {
@@ -38,7 +31,7 @@ export function createSessionKeychain(secureStore: SecureStore): SessionKeychain
       const readSecret = (): Promise<string | null> => secureStore.readSecret();
       // Android's keystore can fail one operation while it is busy.
       const secret = await runSerially(() => readSecret().catch(readSecret));
-      return secret === null ? null : parseSession(secret);
+      return secret === null ? null : (parseRecord(secret, storedSessionSchema) ?? null);
     },
     writeSession: session => runSerially(() => secureStore.writeSecret(JSON.stringify(session))),
     clearSession: () => runSerially(() => secureStore.clearSecret()),

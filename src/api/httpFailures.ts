@@ -1,5 +1,5 @@
 import { URL } from 'whatwg-url-minimum';
-import { HttpError, type HttpResponse } from '../platform/httpClient';
+import { HttpError, REDIRECT_STATUSES, type HttpResponse } from '../platform/httpClient';
 import { ProviderError } from './providerError';
 import { isAbuseCheckUrl, isCookieMismatchUrl, isRegionBlockUrl } from './providerUrls';
 
@@ -9,7 +9,6 @@ import { isAbuseCheckUrl, isCookieMismatchUrl, isRegionBlockUrl } from './provid
  */
 export class CredentialsRefusedError extends ProviderError {}
 
-const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 /** A gateway stopped waiting for the backend, which may still commit. */
 const GATEWAY_FAILURE_STATUSES = [502, 504];
 

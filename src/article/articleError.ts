@@ -12,13 +12,10 @@ export type ArticleErrorCode =
 /** `message` never contains the URL or the page's content. */
 export class ArticleError extends Error {
   readonly code: ArticleErrorCode;
-  /** `true` if a later attempt can succeed. */
-  readonly isTemporary: boolean;
 
   constructor(code: ArticleErrorCode, message: string) {
     super(message);
     this.name = 'ArticleError';
     this.code = code;
-    this.isTemporary = code === 'pageUnreachable';
   }
 }

@@ -1,6 +1,11 @@
 import { isYouTubeUrl } from '../api/providerUrls';
 import type { Clock } from '../platform/clock';
-import { HttpError, type HttpClient, type HttpResponse } from '../platform/httpClient';
+import {
+  HttpError,
+  REDIRECT_STATUSES,
+  type HttpClient,
+  type HttpResponse,
+} from '../platform/httpClient';
 import { ArticleError, type ArticleErrorCode } from './articleError';
 import { DOWNLOAD_TIMEOUT_MS, MAX_PAGE_BYTES, MAX_REDIRECT_COUNT } from './articleLimits';
 import { resolveWebUrl } from './webUrl';
@@ -28,7 +33,6 @@ type PageResponse = HttpResponse<Uint8Array>;
 
 const HTML_TYPES = ['text/html', 'application/xhtml+xml'];
 const LINK_SOURCE_TYPES = ['application/pdf', 'application/x-pdf', 'text/plain', 'text/markdown'];
-const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const PDF_SIGNATURE = '%PDF-';
 const PDF_URL_PATTERN = /^https?:\/\/[^/]+\/[^?#]*\.pdf(?:[?#]|$)/i;
 const PDF_FILE_NAME_PATTERN = /\.pdf\b/i;

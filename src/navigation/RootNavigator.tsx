@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime, WorkspaceContext } from '../context/RuntimeContext';
 import { SignInContext } from '../context/SignInContext';
+import { useIsSignedIn } from '../hooks/useIsSignedIn';
 import { useStorageProblemToasts } from '../hooks/useStorageProblemToasts';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
@@ -12,7 +13,7 @@ import { WorkspaceNavigator } from './WorkspaceNavigator';
 export function RootNavigator(): ReactElement {
   const runtime = useRuntime();
   const { status, workspace } = useStore(runtime.store);
-  const isSignedIn = useStore(runtime.account.store, state => state.status === 'signedIn');
+  const isSignedIn = useIsSignedIn();
   const [isBrowsingSignedOut, setIsBrowsingSignedOut] = useState(false);
   const showSignIn = useCallback(() => setIsBrowsingSignedOut(false), []);
   const deepLink = useDeepLinkTarget();

@@ -10,6 +10,10 @@ export class FileSystemError extends Error {
   }
 }
 
+export function isDiskFullError(error: unknown): boolean {
+  return error instanceof FileSystemError && error.code === 'diskFull';
+}
+
 /**
  * Paths are relative to the app's private data directory, because iOS moves it on update.
  * Writes create parent directories and replace an existing file. Failures are `FileSystemError`.

@@ -31,6 +31,8 @@ export interface HttpResponse<Body> {
   isTruncated: boolean;
 }
 
+export const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+
 export type HttpErrorCode =
   /** No request byte left the device (DNS, connect or TLS failure), so a resend is safe. */
   | 'notSent'

@@ -32,7 +32,8 @@ export interface Storage {
 
 const INVALID_KEY_PATTERN = /^invalid\/\d+\//;
 
-function parseRecord<Value>(json: string, schema: ZodType<Value>): Value | undefined {
+/** Returns `undefined` unless `json` is valid JSON that matches `schema`. */
+export function parseRecord<Value>(json: string, schema: ZodType<Value>): Value | undefined {
   try {
     return schema.parse(JSON.parse(json));
   } catch {

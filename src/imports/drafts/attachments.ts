@@ -1,5 +1,5 @@
 import type { PickedFile } from '../../platform/documents';
-import { FileSystemError, type FileSystem } from '../../platform/fileSystem';
+import { isDiskFullError, type FileSystem } from '../../platform/fileSystem';
 import { resolveFileFormat } from '../files/fileFormats';
 import type { Attachment } from './draft';
 
@@ -34,8 +34,7 @@ export async function copyAttachment(
     return { status: 'ready', sizeBytes: await fileSystem.getFileSize(destinationPath) };
   } catch (error) {
     await removeFileIfPossible(fileSystem, destinationPath);
-    const isDiskFull = error instanceof FileSystemError && error.code === 'diskFull';
-    return { status: isDiskFull ? 'diskFull' : 'unreadable' };
+    return { status: isDiskFullError(error) ? 'diskFull' : 'unreadable' };
   }
 }
 

@@ -37,20 +37,12 @@ const CJK_CHARACTERS = '\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
 const CJK_PATTERN = new RegExp(`[${CJK_CHARACTERS}]`);
 const ASCII_BEFORE_CJK_PATTERN = new RegExp(`[a-z0-9](?=[${CJK_CHARACTERS}])`, 'i');
 
-function parseUrl(input: string): URL | null {
-  try {
-    return new URL(input);
-  } catch {
-    return null;
-  }
-}
-
 function parseWebUrl(input: string): URL | null {
   const hasWebScheme = WEB_SCHEME_PATTERN.test(input);
   if (input.length > MAX_LINK_LENGTH || (!hasWebScheme && SCHEME_PATTERN.test(input))) {
     return null;
   }
-  const url = parseUrl(hasWebScheme ? input : `https://${input}`);
+  const url = URL.parse(hasWebScheme ? input : `https://${input}`);
   // Credentials would be copied into the source. Without a scheme they are an e-mail address.
   if (url === null || url.username !== '' || url.password !== '') {
     return null;

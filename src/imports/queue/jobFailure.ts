@@ -1,6 +1,6 @@
 import { ProviderError } from '../../api/providerError';
 import { ArticleError } from '../../article/articleError';
-import { FileSystemError } from '../../platform/fileSystem';
+import { isDiskFullError } from '../../platform/fileSystem';
 import { FileError } from '../files/fileError';
 import type { JobErrorCode } from './job';
 import { MAX_RETRY_AFTER_MS } from './retryPolicy';
@@ -57,7 +57,7 @@ export function getJobErrorCode(error: unknown): JobErrorCode | null {
   if (error instanceof ArticleError) {
     return getArticleErrorCode(error);
   }
-  return error instanceof FileSystemError && error.code === 'diskFull' ? 'diskFull' : 'unexpected';
+  return isDiskFullError(error) ? 'diskFull' : 'unexpected';
 }
 
 export function getRetryAfterMs(error: unknown): number | null {

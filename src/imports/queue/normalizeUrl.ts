@@ -7,17 +7,6 @@ const YOUTUBE_VIDEO_PATH_PATTERN = /^\/(?:shorts|live|embed|v)\/([\w-]+)/;
 /** In a single-page app such a fragment selects the page. Any other is a position in it. */
 const ROUTE_FRAGMENT_PATTERN = /^#[/!]/;
 
-function parseWebUrl(text: string): URL | null {
-  if (!/^https?:\/\//i.test(text)) {
-    return null;
-  }
-  try {
-    return new URL(text);
-  } catch {
-    return null;
-  }
-}
-
 function getYouTubeVideoId(url: URL): string | null {
   if (url.hostname === 'youtu.be') {
     return url.pathname.split('/')[1] || null;
@@ -33,7 +22,7 @@ function getYouTubeVideoId(url: URL): string | null {
  * Text that is not a web link is returned unchanged.
  */
 export function normalizeUrl(text: string): string {
-  const url = parseWebUrl(text);
+  const url = /^https?:\/\//i.test(text) ? URL.parse(text) : null;
   if (url === null) {
     return text;
   }

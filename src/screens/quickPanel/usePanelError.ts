@@ -4,7 +4,7 @@ import { ProRequiredError, type ProFeature } from '../../billing/planLimits';
 import { MAX_ATTACHMENT_COUNT, MAX_LINK_COUNT, MAX_TEXT_LENGTH } from '../../imports/drafts/draft';
 import { DraftError, type DraftErrorCode } from '../../imports/drafts/draftError';
 import type { SendResult } from '../../imports/drafts/draftsTypes';
-import { FileSystemError } from '../../platform/fileSystem';
+import { isDiskFullError } from '../../platform/fileSystem';
 
 export interface SendCallbacks {
   onSent: (result: SendResult) => void;
@@ -42,8 +42,7 @@ export function usePanelError(onProRequired: SendCallbacks['onProRequired']): Pa
         } else if (error instanceof DraftError) {
           setCode(error.code);
         } else {
-          const isDiskFull = error instanceof FileSystemError && error.code === 'diskFull';
-          setCode(isDiskFull ? 'diskFull' : defaultCode);
+          setCode(isDiskFullError(error) ? 'diskFull' : defaultCode);
         }
       }
     },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ProRequiredError } from '../../../billing/planLimits';
 import { useToast } from '../../../components/overlay/Toast';
 import { useRequestUpgrade } from '../../../context/UpgradeContext';
-import { FileSystemError } from '../../../platform/fileSystem';
+import { isDiskFullError } from '../../../platform/fileSystem';
 
 export type RunCommand = (command: () => Promise<unknown>) => void;
 
@@ -24,9 +24,10 @@ export function useQueueCommand(): RunCommand {
           }
         })
         .catch((error: unknown) => {
-          const isDiskFull = error instanceof FileSystemError && error.code === 'diskFull';
           showToast({
-            message: t(isDiskFull ? 'queue.errors.diskFull.title' : 'queue.actionFailed'),
+            message: t(
+              isDiskFullError(error) ? 'queue.errors.diskFull.title' : 'queue.actionFailed',
+            ),
           });
         });
     },
