@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
+import { SwipeGroup } from '../components/SwipeableRow';
 import { TabBarContext } from '../context/TabBarContext';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
@@ -16,14 +17,16 @@ export function TabNavigator(): ReactElement {
   const [isTabBarHidden, setIsTabBarHidden] = useState(false);
   return (
     <TabBarContext value={setIsTabBarHidden}>
-      <Tab.Navigator
-        screenOptions={{ headerShown: false }}
-        tabBar={isTabBarHidden ? renderNothing : renderTabBar}
-      >
-        <Tab.Screen name="Library" component={LibraryScreen} />
-        <Tab.Screen name="Queue" component={QueueScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
-      </Tab.Navigator>
+      <SwipeGroup>
+        <Tab.Navigator
+          screenOptions={{ headerShown: false }}
+          tabBar={isTabBarHidden ? renderNothing : renderTabBar}
+        >
+          <Tab.Screen name="Library" component={LibraryScreen} />
+          <Tab.Screen name="Queue" component={QueueScreen} />
+          <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Navigator>
+      </SwipeGroup>
     </TabBarContext>
   );
 }
