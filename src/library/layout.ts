@@ -97,6 +97,10 @@ export function getFolderChain(layout: Layout, folderId: string | null): Folder[
   return folder ? [...getFolderChain(layout, folder.parentId), folder] : [];
 }
 
+export function formatFolderPath(folderNames: string[]): string {
+  return folderNames.join(' › ');
+}
+
 /** Returns the folder names from the top level down; none for `null`. */
 export function getFolderPath(layout: Layout, folderId: string | null): string[] {
   return getFolderChain(layout, folderId).map(folder => folder.name);

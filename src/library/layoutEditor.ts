@@ -1,7 +1,6 @@
 import type { PlanLimits } from '../billing/planLimits';
 import type { Services } from '../platform/services';
 import { applyCollections, type CollectionPreview } from './collections';
-import { assertCanCreateFolder } from './folderRules';
 import {
   listChangedValues,
   putRecords,
@@ -23,8 +22,8 @@ export type Undo = () => void;
  * `FolderRuleError` or `ProRequiredError`, and changes nothing.
  */
 export interface LayoutEditor {
-  /** Throws what `createFolder` would throw for a valid name. */
-  assertCanCreateFolder(parentId: string | null): void;
+  /** Throws what creating a folder with a valid name, and moving `items` into it, would throw. */
+  assertCanCreateFolder(parentId: string | null, items: ItemRef[]): void;
   /** Returns the new folder's id. */
   createFolder(input: edits.FolderInput, parentId: string | null): string;
   updateFolder(folderId: string, input: edits.FolderInput): Undo;
@@ -74,8 +73,12 @@ export function createLayoutEditor(options: LayoutEditorOptions): LayoutEditor {
   }
 
   return {
-    assertCanCreateFolder: parentId =>
-      assertCanCreateFolder(store.getState(), parentId, getPlanLimits()),
+    assertCanCreateFolder(parentId, items) {
+      const id = services.createId();
+      const input = { id, name: id, tint: 'gray' as const, parentId, createdAt: 0 };
+      const trialLayout = edits.createFolder(store.getState(), input, getPlanLimits());
+      edits.moveItems(trialLayout, items, { folderId: id }, getPlanLimits());
+    },
     createFolder({ name, tint }, parentId) {
       const id = services.createId();
       const input = { id, name, tint, parentId, createdAt: services.clock.getTime() };

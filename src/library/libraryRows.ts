@@ -1,13 +1,7 @@
+import { buildFolderRow, buildNotebookRow, getLocation } from './itemRows';
 import type { Folder, FolderTint, ItemRef, Notebook } from './layout';
-import {
-  findFolderNode,
-  isNotebookInArchive,
-  type FolderNode,
-  type LibraryTree,
-} from './libraryTree';
+import type { FolderNode, LibraryTree } from './libraryTree';
 import { normalizeSearchText } from './searchText';
-
-const PATH_SEPARATOR = ' › ';
 
 export type LibrarySection = 'folders' | 'notebooks' | 'archivedFolders' | 'archivedNotebooks';
 
@@ -75,20 +69,6 @@ export function isItemRow(row: LibraryRow): row is ItemRow {
   return row.kind === 'folder' || row.kind === 'notebook';
 }
 
-function getLocation(tree: LibraryTree, parentId: string | null): string {
-  return findFolderNode(tree, parentId)?.path.join(PATH_SEPARATOR) ?? '';
-}
-
-function buildFolderRow(node: FolderNode, depth: number, isExpanded: boolean): FolderRow {
-  const { folder, tint, notebookCount } = node;
-  const key = `folder:${folder.id}`;
-  return { kind: 'folder', key, depth, folder, tint, notebookCount, isExpanded, location: null };
-}
-
-function buildNotebookRow(notebook: Notebook, depth: number, location: string | null): NotebookRow {
-  return { kind: 'notebook', key: `notebook:${notebook.remoteId}`, depth, notebook, location };
-}
-
 function buildSectionRow(section: LibrarySection, isEmpty: boolean): SectionRow {
   return { kind: 'section', key: `section:${section}`, section, isEmpty };
 }
@@ -122,26 +102,18 @@ function joinSections(
   folderRows: LibraryRow[],
   notebookRows: LibraryRow[],
 ): LibraryRow[] {
-  const buildSection = (section: LibrarySection, rows: LibraryRow[]): LibraryRow[] =>
-    rows.length === 0 ? [] : [buildSectionRow(section, false) as LibraryRow].concat(rows);
-  return buildSection(isArchive ? 'archivedFolders' : 'folders', folderRows).concat(
-    buildSection(isArchive ? 'archivedNotebooks' : 'notebooks', notebookRows),
+  const buildHeader = (section: LibrarySection, rows: LibraryRow[]): LibraryRow[] =>
+    rows.length === 0 ? [] : [buildSectionRow(section, false)];
+  return buildHeader(isArchive ? 'archivedFolders' : 'folders', folderRows).concat(
+    folderRows,
+    buildHeader(isArchive ? 'archivedNotebooks' : 'notebooks', notebookRows),
+    notebookRows,
   );
 }
 
 function buildSearchRows(tree: LibraryTree, { isArchive, query }: LibraryFilter): LibraryRow[] {
-  const folderRows = tree
-    .searchFolders(query)
-    .filter(node => node.isInArchive === isArchive)
-    .map(node => ({
-      ...buildFolderRow(node, 0, false),
-      location: getLocation(tree, node.folder.parentId),
-    }));
-  const notebookRows = tree
-    .searchNotebooks(query)
-    .filter(notebook => isNotebookInArchive(tree, notebook) === isArchive)
-    .map(notebook => buildNotebookRow(notebook, 0, getLocation(tree, notebook.folderId)));
-  return joinSections(isArchive, folderRows, notebookRows);
+  const { searchFolders, searchNotebooks } = isArchive ? tree.archiveSearch : tree.librarySearch;
+  return joinSections(isArchive, searchFolders(query), searchNotebooks(query));
 }
 
 /** Returns the Library's list below the Pinned row. */
@@ -159,7 +131,7 @@ export function buildLibraryRows(
       true,
       buildFolderTreeRows(tree.archivedFolders, expandedIds),
       tree.archivedNotebooks.map(notebook =>
-        buildNotebookRow(notebook, 0, getLocation(tree, notebook.folderId)),
+        buildNotebookRow(notebook, 0, getLocation(tree.folderNodes, notebook.folderId)),
       ),
     );
   }

@@ -1,10 +1,13 @@
+import { buildFolderRow, buildNotebookRow, getLocation } from './itemRows';
 import {
+  formatFolderPath,
   sortBySortIndex,
   type Folder,
   type FolderTint,
   type Layout,
   type Notebook,
 } from './layout';
+import type { FolderRow, NotebookRow } from './libraryRows';
 import { createSearch, type Search } from './searchText';
 
 /** The children of a folder or of the top level, in order, without the archived ones. */
@@ -17,12 +20,19 @@ export interface FolderNode extends TreeNode {
   folder: Folder;
   /** The folder names from the top level down to this one. */
   path: string[];
+  pathLabel: string;
   /** The tint of the top-level ancestor. */
   tint: FolderTint;
   /** Includes the notebooks of `subfolders`. */
   notebookCount: number;
   /** The folder or one of its ancestors is archived. */
   isInArchive: boolean;
+}
+
+/** The rows are built for the first query, so that a later keystroke only selects among them. */
+interface TreeSearch {
+  searchFolders: Search<FolderRow>;
+  searchNotebooks: Search<NotebookRow>;
 }
 
 /** A read-only index of a `Layout`, without its missing notebooks. */
@@ -36,9 +46,9 @@ export interface LibraryTree extends TreeNode {
   pinnedNotebooks: Notebook[];
   /** Includes the archive. */
   totalNotebookCount: number;
-  /** Both searches include the archive. */
-  searchFolders: Search<FolderNode>;
-  searchNotebooks: Search<Notebook>;
+  /** Without the archive. */
+  librarySearch: TreeSearch;
+  archiveSearch: TreeSearch;
 }
 
 function groupByParent<Item extends Folder | Notebook>(
@@ -59,6 +69,25 @@ function groupByParent<Item extends Folder | Notebook>(
   return groups;
 }
 
+function createTreeSearch(
+  folderNodes: ReadonlyMap<string, FolderNode>,
+  notebooks: Notebook[],
+  isArchive: boolean,
+): TreeSearch {
+  const listFolderRows = (): FolderRow[] =>
+    [...folderNodes.values()]
+      .filter(node => node.isInArchive === isArchive)
+      .map(node => buildFolderRow(node, 0, false, getLocation(folderNodes, node.folder.parentId)));
+  const listNotebookRows = (): NotebookRow[] =>
+    notebooks.map(notebook =>
+      buildNotebookRow(notebook, 0, getLocation(folderNodes, notebook.folderId)),
+    );
+  return {
+    searchFolders: createSearch(listFolderRows, row => row.folder.name),
+    searchNotebooks: createSearch(listNotebookRows, row => row.notebook.title),
+  };
+}
+
 export function buildLibraryTree(layout: Layout): LibraryTree {
   const foldersByParent = groupByParent(layout.folders, folder => folder.parentId);
   const notebooksByParent = groupByParent(layout.notebooks, notebook => notebook.folderId);
@@ -67,7 +96,8 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
   const archivedNotebooks: Notebook[] = [];
   const pinnedFolders: FolderNode[] = [];
   const pinnedNotebooks: Notebook[] = [];
-  const allNotebooks: Notebook[] = [];
+  const notebooksInLibrary: Notebook[] = [];
+  const notebooksInArchive: Notebook[] = [];
 
   function addChildren(node: TreeNode, parent: FolderNode | null): void {
     const parentId = parent?.folder.id ?? null;
@@ -78,18 +108,21 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
       if (notebook.isMissing) {
         return;
       }
-      allNotebooks.push(notebook);
+      const isInArchive = notebook.archived || parent?.isInArchive;
+      (isInArchive ? notebooksInArchive : notebooksInLibrary).push(notebook);
       (notebook.archived ? archivedNotebooks : node.notebooks).push(notebook);
-      if (notebook.pinned && !notebook.archived && !parent?.isInArchive) {
+      if (notebook.pinned && !isInArchive) {
         pinnedNotebooks.push(notebook);
       }
     });
   }
 
   function buildFolderNode(folder: Folder, parent: FolderNode | null): FolderNode {
+    const path = (parent?.path ?? []).concat(folder.name);
     const node: FolderNode = {
       folder,
-      path: (parent?.path ?? []).concat(folder.name),
+      path,
+      pathLabel: formatFolderPath(path),
       tint: parent?.tint ?? folder.tint,
       isInArchive: folder.archived || (parent?.isInArchive ?? false),
       subfolders: [],
@@ -117,15 +150,9 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
     archivedNotebooks,
     pinnedFolders,
     pinnedNotebooks,
-    totalNotebookCount: allNotebooks.length,
-    searchFolders: createSearch(
-      () => [...folderNodes.values()],
-      node => node.folder.name,
-    ),
-    searchNotebooks: createSearch(
-      () => allNotebooks,
-      notebook => notebook.title,
-    ),
+    totalNotebookCount: notebooksInLibrary.length + notebooksInArchive.length,
+    librarySearch: createTreeSearch(folderNodes, notebooksInLibrary, false),
+    archiveSearch: createTreeSearch(folderNodes, notebooksInArchive, true),
   };
 }
 

@@ -110,6 +110,14 @@ test.each<FaultName>(['unreachable', 'http500'])('a retry after %s sends at once
   expect(listRemoteIds()).toEqual([remoteId]);
 });
 
+test('a retry while the first request is in flight creates no second notebook', async () => {
+  const { library, attemptCreation, listRemoteIds } = await createHarness();
+  const firstResult = library.createNotebook('Ideas');
+  const remoteId = await attemptCreation(library, 'Ideas ');
+  await firstResult;
+  expect(listRemoteIds()).toEqual([remoteId]);
+});
+
 test('a deliberate second notebook can have the same title', async () => {
   const { library, attemptCreation, listRemoteIds } = await createHarness();
   await attemptCreation(library);

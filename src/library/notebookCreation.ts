@@ -60,6 +60,8 @@ export function createNotebookCreator(
 ): (title: string) => Promise<RemoteNotebook> {
   const { clock, networkMonitor, provider, records, getState } = options;
   const runSerially = createSerialExecutor();
+  /** By title. The user can cancel the dialog of a slow request and submit the title again. */
+  const runningCreations = new Map<string, Promise<RemoteNotebook>>();
 
   const getAge = (attempt: Attempt): number => Math.abs(clock.getTime() - attempt.updatedAt);
 
@@ -144,8 +146,15 @@ export function createNotebookCreator(
     return notebook;
   }
 
-  return title =>
-    runSerially(() => createNotebook(title.trim())).catch(error => {
-      throw error instanceof NotebookCreationError ? error : new NotebookCreationError('failed');
-    });
+  function startCreation(title: string): Promise<RemoteNotebook> {
+    const creation = runSerially(() => createNotebook(title))
+      .catch(error => {
+        throw error instanceof NotebookCreationError ? error : new NotebookCreationError('failed');
+      })
+      .finally(() => runningCreations.delete(title));
+    runningCreations.set(title, creation);
+    return creation;
+  }
+
+  return title => runningCreations.get(title.trim()) ?? startCreation(title.trim());
 }

@@ -54,8 +54,9 @@ export function buildPickerRows(state: LibraryState, query: string): PickerRow[]
   }
 
   if (query.trim() !== '') {
-    const rows = tree.searchNotebooks(query).map(buildRow);
-    return rows.filter(row => !row.isArchived).concat(rows.filter(row => row.isArchived));
+    return [tree.librarySearch, tree.archiveSearch].flatMap(({ searchNotebooks }) =>
+      searchNotebooks(query).map(row => buildRow(row.notebook)),
+    );
   }
 
   const recentNotebooks = state.recentNotebookRemoteIds

@@ -38,6 +38,15 @@ export function normalizeSearchText(text: string): string {
     .replace(KATAKANA_PATTERN, convertToHiragana);
 }
 
+function includesWords(text: string, words: string[]): boolean {
+  for (const word of words) {
+    if (!text.includes(word)) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Returns the values whose text contains every word of `query`; prefix matches come first. */
 export type Search<Value> = (query: string) => Value[];
 
@@ -46,18 +55,21 @@ export function createSearch<Value>(
   listValues: () => Value[],
   getText: (value: Value) => string,
 ): Search<Value> {
-  let entries: Array<{ value: Value; text: string }> | undefined;
+  let cachedValues: Value[] | undefined;
+  let cachedTexts: string[] | undefined;
   return query => {
-    entries ??= listValues().map(value => ({ value, text: normalizeSearchText(getText(value)) }));
+    const values = (cachedValues ??= listValues());
+    const texts = (cachedTexts ??= values.map(value => normalizeSearchText(getText(value))));
     const words = normalizeSearchText(query).trim().split(/\s+/);
-    const matches = words.reduce(
-      (candidates, word) => candidates.filter(entry => entry.text.includes(word)),
-      entries,
-    );
     const prefix = words.join(' ');
-    return [
-      ...matches.filter(entry => entry.text.startsWith(prefix)),
-      ...matches.filter(entry => !entry.text.startsWith(prefix)),
-    ].map(entry => entry.value);
+    const prefixMatches: Value[] = [];
+    const otherMatches: Value[] = [];
+    values.forEach((value, index) => {
+      const text = texts[index] ?? '';
+      if (includesWords(text, words)) {
+        (text.startsWith(prefix) ? prefixMatches : otherMatches).push(value);
+      }
+    });
+    return prefixMatches.concat(otherMatches);
   };
 }

@@ -88,6 +88,28 @@ test.describe('student account', () => {
     await expectFirstRows(page, ['Thesis', 'Defense prep']);
   });
 
+  test('a swipe closes the row that was open', async ({ page }) => {
+    await swipeRow(page, 'Defense prep');
+    await expect(getButton(page, 'Pin')).toBeVisible();
+
+    await swipeRow(page, 'Urban heat islands');
+
+    await expect(getButton(page, 'Pin')).toHaveCount(1);
+    await getButton(page, 'Pin').click();
+    await expect(getPinnedSection(page)).toContainText('Urban heat islands');
+  });
+
+  test('a tap on a swiped row closes it, and does not open the notebook', async ({ page }) => {
+    const { y } = await getCenter(getRow(page, 'Defense prep'));
+    await swipeRow(page, 'Defense prep');
+    await expect(getButton(page, 'Pin')).toBeVisible();
+
+    await page.mouse.click(60, y);
+
+    await expect(getButton(page, 'Pin')).toHaveCount(0);
+    await expect(page.getByRole('tablist')).toBeVisible();
+  });
+
   test('a finger drags a notebook into a folder', async ({ page }) => {
     await createFolders(page, ['Thesis']);
     const start = await getCenter(getRow(page, 'Defense prep'));
@@ -250,4 +272,25 @@ test('the list mounts only the rows near the screen', async ({ page, app }) => {
   }).toPass({ intervals: [100] });
 
   expect((await listRowTitles(page)).length).toBeLessThan(120);
+});
+
+test('a folder among the results opens far down the tree', async ({ page, app }) => {
+  const folders = Array.from({ length: 100 }, (_, index) => ({
+    id: `folder-${index}`,
+    name: `Project ${index}`,
+    tint: 'gray',
+    parentId: null,
+    pinned: false,
+    archived: false,
+  }));
+  await app.signIn('student');
+  await app.setPlan('yearly');
+  const file = { format: 'sheaf-layout', version: 1, folders, notebooks: [] };
+  await pickLayoutFile(page, app, JSON.stringify(file));
+  await getButton(page, 'Import').click();
+  await page.getByRole('searchbox').fill('Project 90');
+
+  await getRow(page, 'Project 90').click();
+
+  await expect(page.getByText('Drag notebooks here')).toBeInViewport({ timeout: 30_000 });
 });

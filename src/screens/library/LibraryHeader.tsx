@@ -34,12 +34,13 @@ const ArchiveChip = styled(Button)`
   min-height: ${layout.minTargetSize}px;
 `;
 
-function FilterBar({ isScrolled }: { isScrolled: boolean }): ReactElement {
+function FilterBar(): ReactElement {
   const { t } = useTranslation();
   const view = useViewStore();
   const { fontScale } = useWindowDimensions();
   const query = useViewState(state => state.query);
   const isArchive = useViewState(state => state.isArchive);
+  const isScrolled = useViewState(state => state.isScrolled);
   return (
     <FilterRow $gap={8} $isScrolled={isScrolled}>
       <Search
@@ -69,12 +70,7 @@ function FilterBar({ isScrolled }: { isScrolled: boolean }): ReactElement {
   );
 }
 
-interface LibraryHeaderProps {
-  isScrolled: boolean;
-  onRefresh: () => void;
-}
-
-export function LibraryHeader({ isScrolled, onRefresh }: LibraryHeaderProps): ReactElement {
+export function LibraryHeader({ onRefresh }: { onRefresh: () => void }): ReactElement {
   const { t } = useTranslation();
   const { library } = useWorkspace();
   const commands = useCommands();
@@ -149,7 +145,7 @@ export function LibraryHeader({ isScrolled, onRefresh }: LibraryHeaderProps): Re
           </HeaderCapsule>
         </ScreenHeader>
       )}
-      <FilterBar isScrolled={isScrolled} />
+      <FilterBar />
     </>
   );
 }

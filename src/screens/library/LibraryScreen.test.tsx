@@ -137,6 +137,22 @@ describe('the folder dialog', () => {
     ]);
   });
 
+  test('says so if an Undo removed the folder during a rename', async () => {
+    const { library } = await renderLibrary({ folderNames: ['Thesis'] });
+    runRowAction('Thesis', 'Rename');
+    await act(async () => library.deleteFolder([...library.store.getState().folders.keys()][0]));
+    pressText('Save');
+    expect(screen.getByText('That folder no longer exists')).toBeOnTheScreen();
+  });
+
+  test('does not open on free for a move that would nest a folder', async () => {
+    const { services } = await renderLibrary({ folderNames: ['Thesis'] });
+    runRowAction('Thesis', 'Move to folder');
+    pressText('New folder');
+    await advanceTime(services);
+    expect(screen.getByText('Nested folders are part of Pro.')).toBeOnTheScreen();
+  });
+
   test('opens after the upgrade that a sixth folder asked for', async () => {
     const { services } = await renderLibrary({ folderNames: ['A', 'B', 'C', 'D', 'E'] });
     pressLabel('New folder');

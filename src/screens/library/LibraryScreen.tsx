@@ -30,6 +30,15 @@ function getBackChange(state: ViewState): Partial<ViewState> | null {
   return state.isArchive ? { isArchive: false } : null;
 }
 
+/** A component, so that the first keystroke of a search does not re-render the screen. */
+function BackButtonHandler(): null {
+  const view = useViewStore();
+  const isFocused = useIsFocused();
+  const canGoBack = useViewState(state => getBackChange(state) !== null);
+  useBackHandler(isFocused && canGoBack, () => view.setState(state => getBackChange(state) ?? {}));
+  return null;
+}
+
 function TabBarReplacement(): ReactElement | null {
   const selection = useViewState(state => state.selection);
   const hint = useViewState(state => state.drag?.hint);
@@ -45,14 +54,8 @@ function LibraryContent(): ReactElement {
   const { library } = useWorkspace();
   const { haptics } = useServices();
   const connection = useConnection();
-  const view = useViewStore();
-  const isFocused = useIsFocused();
-  const canGoBack = useViewState(state => getBackChange(state) !== null);
-  const [isScrolled, setIsScrolled] = useState(false);
   // Only a refresh that the user asked for shows the indicator.
   const [isRefreshing, setIsRefreshing] = useState(false);
-
-  useBackHandler(isFocused && canGoBack, () => view.setState(state => getBackChange(state) ?? {}));
 
   async function refreshNotebooks(): Promise<void> {
     // Otherwise the banner already says why the list cannot refresh.
@@ -66,12 +69,9 @@ function LibraryContent(): ReactElement {
 
   return (
     <Screen>
-      <LibraryHeader isScrolled={isScrolled} onRefresh={refreshNotebooks} />
-      <LibraryList
-        isRefreshing={isRefreshing}
-        onRefresh={refreshNotebooks}
-        onScrollOffsetChange={offset => setIsScrolled(offset > 0)}
-      />
+      <LibraryHeader onRefresh={refreshNotebooks} />
+      <LibraryList isRefreshing={isRefreshing} onRefresh={refreshNotebooks} />
+      <BackButtonHandler />
       <TabBarReplacement />
       <LibrarySheets />
       <LibraryDialogs />

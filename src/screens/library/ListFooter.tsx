@@ -8,10 +8,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import type { LibraryFilter } from '../../library/libraryRows';
 import { useRefreshProblem } from '../shared/useRefreshProblem';
 import { useConnection } from './useConnection';
 import { useLibraryState } from './useLibraryState';
-import { useViewState, useViewStore } from './viewStore';
+import { useViewStore } from './viewStore';
 
 const Note = styled(AppText)`
   align-self: center;
@@ -19,12 +20,12 @@ const Note = styled(AppText)`
   padding: 20px 0px;
 `;
 
-interface ListFooterProps {
+interface ListFooterProps extends LibraryFilter {
   hasRows: boolean;
   onRefresh: () => void;
 }
 
-function NoResults({ query, isArchive }: { query: string; isArchive: boolean }): ReactElement {
+function NoResults({ query, isArchive }: LibraryFilter): ReactElement {
   const { t } = useTranslation();
   const view = useViewStore();
   return (
@@ -143,9 +144,8 @@ function AllArchived(): ReactElement {
 }
 
 /** The loading, empty and failed states, which follow whatever rows there are. */
-export function ListFooter({ hasRows, onRefresh }: ListFooterProps): ReactElement | null {
-  const query = useViewState(state => state.query.trim());
-  const isArchive = useViewState(state => state.isArchive);
+export function ListFooter(props: ListFooterProps): ReactElement | null {
+  const { query, isArchive, hasRows, onRefresh } = props;
   const hasCache = useLibraryState(state => state.lastSyncedAt !== null);
   const hasNotebooks = useLibraryState(state => state.tree.totalNotebookCount > 0);
 

@@ -17,12 +17,14 @@ import type { FolderInput } from '../../library/layoutEdits';
 import { LayoutFileError, type LayoutFile } from '../../library/layoutFile';
 import { getItemKey } from '../../library/libraryRows';
 import type { Haptics } from '../../platform/deviceServices';
+import { getRestoredMessage } from '../shared/getRestoredMessage';
 import { openSheet, type ViewStore } from './viewStore';
 
 /** The library's edits with their feedback: a toast with Undo, haptics, or the Paywall. */
 export interface LibraryCommands {
   startFolderCreation(parentId: string | null, itemsToMove?: ItemRef[]): void;
   createFolder(input: FolderInput, parentId: string | null, itemsToMove: ItemRef[]): void;
+  updateFolder(folderId: string, input: FolderInput): void;
   deleteFolder(folderId: string): void;
   revealFolder(folderId: string): void;
   moveItems(items: ItemRef[], destination: Destination): void;
@@ -70,10 +72,6 @@ export function createCommands(options: CommandOptions): LibraryCommands {
     showToast({ message, action: { label: t('common.undo'), onPress } });
   }
 
-  function getFolderName(folderId: string | null): string {
-    return findFolder(library.store.getState(), folderId)?.name ?? t('library.title');
-  }
-
   function revealFolder(folderId: string, isExpanded = true): void {
     const chainIds = getFolderChain(library.store.getState(), folderId).map(folder => folder.id);
     library.setFoldersExpanded(isExpanded ? chainIds : chainIds.slice(0, -1), true);
@@ -85,7 +83,8 @@ export function createCommands(options: CommandOptions): LibraryCommands {
     const isReorder = getParentIds(library.store.getState(), items).every(id => id === folderId);
     const undo = library.moveItems(items, destination);
     if (!isReorder) {
-      finishEdit(undo, t('library.toasts.moved', { folder: getFolderName(folderId) }));
+      const folder = findFolder(library.store.getState(), folderId)?.name ?? t('library.title');
+      finishEdit(undo, t('library.toasts.moved', { folder }));
     }
   }
 
@@ -94,7 +93,7 @@ export function createCommands(options: CommandOptions): LibraryCommands {
 
     startFolderCreation: (parentId, itemsToMove = []) =>
       runEdit(() => {
-        library.assertCanCreateFolder(parentId);
+        library.assertCanCreateFolder(parentId, itemsToMove);
         view.setState({ dialog: { kind: 'createFolder', parentId, itemsToMove } });
       }),
 
@@ -108,6 +107,12 @@ export function createCommands(options: CommandOptions): LibraryCommands {
           view.setState({ isArchive: false });
           revealFolder(folderId, false);
         }
+      }),
+
+    updateFolder: (folderId, input) =>
+      runEdit(() => {
+        view.setState({ dialog: null });
+        library.updateFolder(folderId, input);
       }),
 
     deleteFolder: folderId =>
@@ -125,12 +130,7 @@ export function createCommands(options: CommandOptions): LibraryCommands {
 
     restoreItems(items) {
       const undo = library.restoreItems(items);
-      const [parentId = null, ...otherIds] = getParentIds(library.store.getState(), items);
-      const message =
-        otherIds.length > 0
-          ? t('library.toasts.restoredSeveral')
-          : t('library.toasts.restored', { folder: getFolderName(parentId) });
-      finishEdit(undo, message);
+      finishEdit(undo, getRestoredMessage(t, library.store.getState(), items));
     },
 
     sortFolder: (folderId, order) =>

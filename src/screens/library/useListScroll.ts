@@ -4,45 +4,58 @@ import type { FlatList } from 'react-native-gesture-handler';
 import type { LibraryRow } from '../../library/libraryRows';
 import { useViewState, useViewStore } from './viewStore';
 
-/** Lets the rows of a folder that was just opened be measured first. */
-const REVEAL_DELAY_MS = 100;
+/** Lets the rows that were just mounted be measured. */
+const REVEAL_INTERVAL_MS = 100;
 const REVEAL_VIEW_POSITION = 0.6;
 
-interface ListScroll {
+interface ListScroll extends Pick<
+  FlatListProps<LibraryRow>,
+  'onScrollBeginDrag' | 'onScrollToIndexFailed'
+> {
   listRef: RefObject<FlatList<LibraryRow> | null>;
-  onScrollToIndexFailed: FlatListProps<LibraryRow>['onScrollToIndexFailed'];
+  onScrollOffsetChange: (offset: number) => void;
 }
 
-/** Scrolls to the top when the filter changes, and to the row that `revealedKey` names. */
-export function useListScroll(rows: LibraryRow[]): ListScroll {
+/** Keeps `isScrolled` current, and scrolls to the row that `revealedKey` names. */
+export function useListScroll(rows: LibraryRow[], query: string): ListScroll {
   const listRef = useRef<FlatList<LibraryRow>>(null);
+  const hasScrollFailed = useRef(false);
   const view = useViewStore();
-  const query = useViewState(state => state.query);
-  const isArchive = useViewState(state => state.isArchive);
-  const revealedKey = useViewState(state => state.revealedKey);
+  // Search results stay mounted for a moment after one of them is chosen.
+  const revealedKey = useViewState(state => (query === '' ? state.revealedKey : null));
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, isArchive]);
+  useEffect(() => view.setState({ isScrolled: false }), [view]);
 
   useEffect(() => {
     if (revealedKey === null) {
       return;
     }
-    const timerId = setTimeout(() => {
-      view.setState({ revealedKey: null });
-      const index = rows.findIndex(row => row.key === revealedKey);
+    const index = rows.findIndex(row => row.key === revealedKey);
+    const timerId = setInterval(() => {
+      hasScrollFailed.current = false;
       if (index !== -1) {
         listRef.current?.scrollToIndex({ index, viewPosition: REVEAL_VIEW_POSITION });
       }
-    }, REVEAL_DELAY_MS);
-    return () => clearTimeout(timerId);
+      if (!hasScrollFailed.current) {
+        view.setState({ revealedKey: null });
+      }
+    }, REVEAL_INTERVAL_MS);
+    return () => clearInterval(timerId);
   }, [revealedKey, rows, view]);
 
   return {
     listRef,
-    // The row is not mounted yet, so its offset is estimated.
-    onScrollToIndexFailed: ({ index, averageItemLength }) =>
-      listRef.current?.scrollToOffset({ offset: index * averageItemLength }),
+    onScrollOffsetChange(offset) {
+      const isScrolled = offset > 0;
+      if (isScrolled !== view.getState().isScrolled) {
+        view.setState({ isScrolled });
+      }
+    },
+    onScrollBeginDrag: () => view.setState({ revealedKey: null }),
+    // The content ends at the last measured row, so a distant row takes several attempts.
+    onScrollToIndexFailed({ index, averageItemLength }) {
+      hasScrollFailed.current = true;
+      listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    },
   };
 }

@@ -41,6 +41,7 @@ export interface ViewState extends LibraryFilter {
   drag: DragState | null;
   /** The row that the list should scroll to. */
   revealedKey: string | null;
+  isScrolled: boolean;
 }
 
 export type ViewStore = StoreApi<ViewState>;
@@ -55,6 +56,7 @@ export function createViewStore(): ViewStore {
     isSheetOpen: false,
     drag: null,
     revealedKey: null,
+    isScrolled: false,
   }));
 }
 

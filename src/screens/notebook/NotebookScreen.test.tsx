@@ -117,3 +117,36 @@ test.each([
   await pressButton(services, label, 'menuitem');
   expect(workspace.library.store.getState().notebooks.get('thesis')).toMatchObject(expectedFields);
 });
+
+test('Undo reverts Archive', async () => {
+  const { services, workspace } = await renderNotebook();
+  await pressButton(services, 'More');
+  await pressButton(services, 'Archive', 'menuitem');
+  await pressButton(services, 'Undo');
+  expect(workspace.library.store.getState().notebooks.get('thesis').archived).toBe(false);
+});
+
+describe('in an archived folder', () => {
+  async function renderInArchivedFolder() {
+    const { services, workspace } = await renderNotebook();
+    const { library } = workspace;
+    await act(async () => {
+      const folderId = library.createFolder({ name: 'Old', tint: 'gray' }, null);
+      library.moveItems([{ kind: 'notebook', id: 'thesis' }], { folderId });
+      library.archiveItems([{ kind: 'folder', id: folderId }]);
+    });
+    return services;
+  }
+
+  test('the notebook shows as archived', async () => {
+    await renderInArchivedFolder();
+    expect(screen.getByText('Archived')).toBeOnTheScreen();
+  });
+
+  test('Restore moves the notebook to the top level', async () => {
+    const services = await renderInArchivedFolder();
+    await pressButton(services, 'More');
+    await pressButton(services, 'Restore', 'menuitem');
+    expect(screen.getByText('Restored to Library')).toBeOnTheScreen();
+  });
+});

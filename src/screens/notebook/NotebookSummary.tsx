@@ -10,10 +10,10 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Tile } from '../../components/Tile';
 import { useWorkspace } from '../../context/RuntimeContext';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getFolderChain, type Notebook } from '../../library/layout';
+import { formatFolderPath, getFolderChain, type Notebook } from '../../library/layout';
+import { isNotebookInArchive } from '../../library/libraryTree';
 import { FolderIcon } from '../shared/FolderIcon';
-
-const NEARLY_FULL_FRACTION = 0.9;
+import { useSourceUsage } from '../shared/useSourceUsage';
 
 const FolderPath = styled(AppText)`
   flex-shrink: 1;
@@ -48,15 +48,18 @@ function useOpenedLabel(notebook: Notebook): string | null {
 export function NotebookSummary({ notebook }: { notebook: Notebook }): ReactElement {
   const { t } = useTranslation();
   const { library } = useWorkspace();
-  const { title, emoji, sourceCount, folderId, archived } = notebook;
-  const sourceLimit = useStore(library.store, ({ limits }) => limits?.maxSourcesPerNotebook);
+  const { title, emoji, sourceCount, folderId } = notebook;
+  const sourceLimit = useStore(
+    library.store,
+    ({ limits }) => limits?.maxSourcesPerNotebook ?? null,
+  );
   const folders = useStore(
     library.store,
     useShallow(state => getFolderChain(state, folderId)),
   );
   const openedLabel = useOpenedLabel(notebook);
-  const usedFraction = sourceLimit ? sourceCount / sourceLimit : 0;
-  const isNearlyFull = usedFraction >= NEARLY_FULL_FRACTION;
+  const usage = useSourceUsage(sourceCount, sourceLimit);
+  const isInArchive = useStore(library.store, ({ tree }) => isNotebookInArchive(tree, notebook));
 
   return (
     <Column $gap={14}>
@@ -67,14 +70,14 @@ export function NotebookSummary({ notebook }: { notebook: Notebook }): ReactElem
             <AppText role="heading" variant="title" numberOfLines={5}>
               {title || t('common.untitledNotebook')}
             </AppText>
-            {(folders[0] || archived) && (
+            {(folders[0] || isInArchive) && (
               <Row $gap={6}>
-                {archived && <Badge label={t('notebook.archived')} />}
+                {isInArchive && <Badge label={t('notebook.archived')} />}
                 {folders[0] && (
                   <>
                     <FolderIcon tint={folders[0].tint} size={15} />
                     <FolderPath variant="footnote" color="textSubtle" numberOfLines={3}>
-                      {folders.map(folder => folder.name).join(' › ')}
+                      {formatFolderPath(folders.map(folder => folder.name))}
                     </FolderPath>
                   </>
                 )}
@@ -88,20 +91,18 @@ export function NotebookSummary({ notebook }: { notebook: Notebook }): ReactElem
           <AppText
             variant="footnote"
             weight="500"
-            color={isNearlyFull ? 'warning' : 'textSupporting'}
+            color={usage.isNearlyFull ? 'warning' : 'textSupporting'}
           >
-            {sourceLimit
-              ? t('picker.usageInFull', { used: sourceCount, limit: sourceLimit })
-              : t('common.sourceCount', { count: sourceCount })}
+            {usage.label}
           </AppText>
           <AppText variant="footnote" color="textSubtle">
             {openedLabel}
           </AppText>
         </UsageLine>
-        {sourceLimit !== undefined && (
+        {sourceLimit !== null && (
           <ProgressBar
-            fraction={usedFraction}
-            color={isNearlyFull ? 'warningIndicator' : 'accent'}
+            fraction={usage.fraction}
+            color={usage.isNearlyFull ? 'warningIndicator' : 'accent'}
           />
         )}
       </Column>

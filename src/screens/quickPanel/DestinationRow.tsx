@@ -7,7 +7,7 @@ import { Column, Fill } from '../../components/layout';
 import { Tile } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
 import { radii } from '../../theme/tokens';
-import { useSourceUsage } from '../shared/notebookPicker/useSourceUsage';
+import { useSourceUsage } from '../shared/useSourceUsage';
 import type { Destination } from './useDraftForm';
 
 interface DestinationRowProps {
@@ -28,7 +28,7 @@ const Card = styled(Touchable)`
 
 export function DestinationRow({ destination, onPress }: DestinationRowProps): ReactElement {
   const { t } = useTranslation();
-  const usage = useSourceUsage(
+  const { label: usage } = useSourceUsage(
     destination?.notebook.sourceCount ?? 0,
     destination?.sourceLimit ?? null,
   );

@@ -1,15 +1,8 @@
-import {
-  useCallback,
-  useRef,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type RefObject,
-} from 'react';
+import { useCallback, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, type FlatListProps } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
-import { RefreshControl, type FlatList } from 'react-native-gesture-handler';
-import styled, { useTheme } from 'styled-components/native';
+import type { FlatList } from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
 import { Fill } from '../../../components/layout';
 import type { DragOverlap, DragPosition } from '../../../library/dropTarget';
 import { layout, motion, radii } from '../../../theme/tokens';
@@ -21,9 +14,6 @@ const IDLE_ACTIVATION_DISTANCE = 10_000;
 const DRAG_ACTIVATION_DISTANCE = 2;
 /** No row is ever this near an edge, which leaves scrolling to `useAutoScroll`. */
 const AUTO_SCROLL_THRESHOLD = -1;
-/** In screen heights. */
-const WINDOW_SIZE = 5;
-const INITIAL_ROW_COUNT = 16;
 
 export interface RowDrag {
   isDragged: boolean;
@@ -43,22 +33,11 @@ export interface DragHandlers<Row> {
 }
 
 interface DraggableListProps<Row>
-  extends
-    DragHandlers<Row>,
-    Pick<
-      FlatListProps<Row>,
-      | 'ListHeaderComponent'
-      | 'ListFooterComponent'
-      | 'ListFooterComponentStyle'
-      | 'contentContainerStyle'
-      | 'onScrollToIndexFailed'
-    > {
+  extends DragHandlers<Row>, Omit<FlatListProps<Row>, 'data' | 'keyExtractor' | 'renderItem'> {
   listRef: RefObject<FlatList<Row> | null>;
   rows: Row[];
-  RowComponent: ComponentType<RowDrag & { row: Row }>;
+  renderRow: (row: Row, drag: RowDrag) => ReactElement;
   renderLiftedRow: (row: Row) => ReactElement | null;
-  isRefreshing: boolean;
-  onRefresh: () => void;
   onScrollOffsetChange: (offset: number) => void;
 }
 
@@ -84,33 +63,33 @@ const Gap = styled.View`
 const renderGap = (): ReactElement => <Gap />;
 
 interface CellProps<Row> extends RenderItemParams<Row> {
-  RowComponent: DraggableListProps<Row>['RowComponent'];
+  renderRow: DraggableListProps<Row>['renderRow'];
   onLift: (drag: () => void, onReleaseInPlace: () => void) => void;
 }
 
-function Cell<Row>({ item, isActive, drag, RowComponent, onLift }: CellProps<Row>): ReactElement {
+function Cell<Row>({ item, isActive, drag, renderRow, onLift }: CellProps<Row>): ReactElement {
   const startDrag = useCallback<RowDrag['startDrag']>(
     onReleaseInPlace => onLift(drag, onReleaseInPlace),
     [drag, onLift],
   );
   return (
     <CellFrame $isHidden={isActive}>
-      <RowComponent row={item} isDragged={isActive} startDrag={startDrag} />
+      {renderRow(item, { isDragged: isActive, startDrag })}
     </CellFrame>
   );
 }
 
 /** The only user of react-native-draggable-flatlist. The caller decides what a drop does. */
 export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Row>): ReactElement {
-  const { listRef, rows, RowComponent, renderLiftedRow, isRefreshing, onRefresh, ...rest } = props;
+  const { listRef, rows, renderRow, renderLiftedRow, ...rest } = props;
   const { onDragStart, onDragMove, onDragEnd, ...listProps } = rest;
-  const { colors } = useTheme();
   const valuesRef = useRef<DragValues>(null);
   // The library abandons a drag when its data changes, so a drag keeps the rows that it began with.
   const [drag, setDrag] = useState<ActiveDrag<Row> | null>(null);
   const [remountCounts] = useState(() => new Map<string, number>());
   const gesture = useRef({
-    position: null as DragPosition | null,
+    /** Each position that the row has had since it first moved. */
+    positions: [] as DragPosition[],
     isReleased: false,
     onReleaseInPlace: () => {},
   });
@@ -118,7 +97,7 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
   const handleLift = useCallback<CellProps<Row>['onLift']>((beginDrag, onReleaseInPlace) => {
     // Without a finger on the list, as with a screen reader, no release would end the drag.
     if (valuesRef.current?.isTouchActiveNative.get()) {
-      gesture.current = { position: null, isReleased: false, onReleaseInPlace };
+      gesture.current = { positions: [], isReleased: false, onReleaseInPlace };
       beginDrag();
     } else {
       onReleaseInPlace();
@@ -127,9 +106,9 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
 
   const renderItem = useCallback(
     (params: RenderItemParams<Row>) => (
-      <Cell {...params} RowComponent={RowComponent} onLift={handleLift} />
+      <Cell {...params} renderRow={renderRow} onLift={handleLift} />
     ),
-    [RowComponent, handleLift],
+    [renderRow, handleLift],
   );
 
   const scrollToOffset = useCallback(
@@ -146,8 +125,9 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
 
   function handleMove(toIndex: number, overlap: DragOverlap): void {
     if (drag && !gesture.current.isReleased) {
-      gesture.current.position = { fromIndex: drag.fromIndex, toIndex, overlap };
-      onDragMove(drag.rows, gesture.current.position);
+      const position = { fromIndex: drag.fromIndex, toIndex, overlap };
+      gesture.current.positions.push(position);
+      onDragMove(drag.rows, position);
     }
   }
 
@@ -155,16 +135,20 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
     if (!drag) {
       return;
     }
-    // The library resets itself and the displaced cells only if the order changes, which a
-    // refused drop or a move into the adjacent folder does not cause.
+    const { positions, onReleaseInPlace } = gesture.current;
+    const position = positions[positions.length - 1] ?? null;
+    // The library resets itself only if the order changes, which a refused drop or a move into the
+    // adjacent folder does not cause.
     drag.values.activeIndexAnim.set(-1);
     drag.values.touchTranslate.set(0);
-    if (from !== to) {
+    // On a phone, a cell keeps its last nonzero translation until its layout changes. With Reduce
+    // Motion that is a whole row's height, even if the gap went back past the cell.
+    if (position !== null) {
+      const gapIndexes = positions.map(({ toIndex }) => toIndex).concat(from, to);
       drag.rows
-        .slice(Math.min(from, to), Math.max(from, to) + 1)
+        .slice(Math.min(...gapIndexes), Math.max(...gapIndexes) + 1)
         .forEach(({ key }) => remountCounts.set(key, (remountCounts.get(key) ?? 0) + 1));
     }
-    const { position, onReleaseInPlace } = gesture.current;
     setDrag(null);
     onDragEnd(drag.rows, position);
     if (position === null) {
@@ -183,24 +167,9 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
         renderItem={renderItem}
         renderPlaceholder={renderGap}
         containerStyle={styles.fill}
-        style={styles.fill}
         activationDistance={drag ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
         animationConfig={motion.layoutSpring}
         autoscrollThreshold={AUTO_SCROLL_THRESHOLD}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SIZE}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        refreshControl={
-          <RefreshControl
-            enabled={!drag}
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.textSubtle}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
         onAnimValInit={values => {
           valuesRef.current = values;
         }}

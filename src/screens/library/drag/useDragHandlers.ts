@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useServices, useWorkspace } from '../../../context/RuntimeContext';
 import { getDropDestination, getSubtreeEndIndex } from '../../../library/dropTarget';
 import { createMoveValidator } from '../../../library/folderRules';
@@ -56,6 +56,9 @@ export function useDragHandlers(): DragHandlers<LibraryRow> {
   }
 
   const lastDestinationJson = useRef('');
+
+  // A second finger can change the filter, which unmounts the list without a release.
+  useEffect(() => () => view.setState({ drag: null }), [view]);
 
   return {
     onDragStart(rows, fromIndex) {

@@ -41,10 +41,7 @@ export function LibraryDialogs(): ReactElement | null {
             initialValue={dialog.folder}
             isSubfolder={dialog.folder.parentId !== null}
             confirmLabel={t('common.save')}
-            onSubmit={input => {
-              library.updateFolder(dialog.folder.id, input);
-              closeDialog();
-            }}
+            onSubmit={input => commands.updateFolder(dialog.folder.id, input)}
             onCancel={closeDialog}
           />
         </Dialog>

@@ -32,14 +32,22 @@ const Frame = styled.View<{ $isDimmed: boolean }>`
   opacity: ${({ $isDimmed }) => ($isDimmed ? 0.35 : 1)};
 `;
 
-interface BrowseRowProps extends RowDrag {
+function TargetLabel(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="label" color="accent" maxFontSizeMultiplier={1}>
+      {t('library.drag.moveHere')}
+    </AppText>
+  );
+}
+
+interface BrowseRowProps extends Partial<RowDrag> {
   row: ItemRow;
   context: RowContext;
 }
 
 /** A folder or notebook outside selection mode. */
 export function BrowseRow({ row, context, isDragged, startDrag }: BrowseRowProps): ReactElement {
-  const { t } = useTranslation();
   const { haptics } = useServices();
   const openMenu = useContextMenu();
   const buttonRef = useRef<View>(null);
@@ -58,7 +66,7 @@ export function BrowseRow({ row, context, isDragged, startDrag }: BrowseRowProps
 
   function handleLongPress(): void {
     haptics.playEffect('impactMedium');
-    if (context === 'tree') {
+    if (startDrag) {
       startDrag(showMenu);
     } else {
       showMenu();
@@ -86,11 +94,7 @@ export function BrowseRow({ row, context, isDragged, startDrag }: BrowseRowProps
         >
           {isDropTarget && <TargetBorder />}
           <ItemContent row={row} text={text} />
-          {isDropTarget && (
-            <AppText variant="label" color="accent" maxFontSizeMultiplier={1}>
-              {t('library.drag.moveHere')}
-            </AppText>
-          )}
+          {isDropTarget && <TargetLabel />}
           {!isDropTarget && row.kind === 'folder' && <FolderAccessory row={row} />}
         </RowButton>
       </Frame>

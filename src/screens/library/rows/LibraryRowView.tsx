@@ -9,7 +9,7 @@ import type { EmptyFolderRow, ItemRow, LibraryRow } from '../../../library/libra
 import { layout } from '../../../theme/tokens';
 import type { RowDrag } from '../drag/DraggableList';
 import type { RowContext } from '../useItemActions';
-import { useViewState, type ViewState } from '../viewStore';
+import { useViewState } from '../viewStore';
 import { BrowseRow } from './BrowseRow';
 import { IndentGuides, ROW_GAP, SLOT_WIDTH } from './rowLayout';
 import { SectionRowView } from './SectionRowView';
@@ -31,39 +31,32 @@ const RowSeparator = styled(Separator)`
   left: ${layout.screenMargin + SLOT_WIDTH + ROW_GAP}px;
 `;
 
-function selectRowContext(state: ViewState): RowContext {
-  if (state.isArchive) {
-    return 'archive';
-  }
-  return state.query.trim() === '' ? 'tree' : 'results';
+/** Without the drag props, a long press opens the row's menu. */
+interface RowViewProps<Row> extends Partial<RowDrag> {
+  row: Row;
+  context: RowContext;
 }
 
-function EmptyFolderRowView({ row }: { row: EmptyFolderRow }): ReactElement {
+function EmptyFolderRowView({ row, context }: RowViewProps<EmptyFolderRow>): ReactElement {
   const { t } = useTranslation();
-  const isArchive = useViewState(state => state.isArchive);
   return (
     <View>
       <IndentGuides depth={row.depth} />
       <EmptyFolderFrame $depth={row.depth}>
         <AppText variant="footnote" color="textSubtle">
-          {t(isArchive ? 'library.emptyArchivedFolder' : 'library.emptyFolder')}
+          {t(context === 'archive' ? 'library.emptyArchivedFolder' : 'library.emptyFolder')}
         </AppText>
       </EmptyFolderFrame>
     </View>
   );
 }
 
-function ItemRowView({ row, ...drag }: RowDrag & { row: ItemRow }): ReactElement {
-  const context = useViewState(selectRowContext);
+function ItemRowView({ row, ...props }: RowViewProps<ItemRow>): ReactElement {
   const isSelecting = useViewState(state => state.selection !== null);
   const isSelected = useViewState(state => state.selection?.has(row.key) ?? false);
   return (
     <View>
-      {isSelecting ? (
-        <SelectableRow row={row} />
-      ) : (
-        <BrowseRow row={row} context={context} {...drag} />
-      )}
+      {isSelecting ? <SelectableRow row={row} /> : <BrowseRow row={row} {...props} />}
       {row.kind === 'notebook' && row.depth === 0 && !isSelected && (
         <RowSeparator $inset={isSelecting ? CHECKBOX_WIDTH : 0} />
       )}
@@ -71,22 +64,20 @@ function ItemRowView({ row, ...drag }: RowDrag & { row: ItemRow }): ReactElement
   );
 }
 
-type LibraryRowViewProps = RowDrag & { row: LibraryRow };
-
-function AnyRowView({ row, ...drag }: LibraryRowViewProps): ReactElement {
+function AnyRowView({ row, ...props }: RowViewProps<LibraryRow>): ReactElement {
   switch (row.kind) {
     case 'section':
       return <SectionRowView row={row} />;
     case 'emptyFolder':
-      return <EmptyFolderRowView row={row} />;
+      return <EmptyFolderRowView row={row} {...props} />;
     default:
-      return <ItemRowView row={row} {...drag} />;
+      return <ItemRowView row={row} {...props} />;
   }
 }
 
 /** Every edit rebuilds the row objects, so they are compared by their fields. */
 export const LibraryRowView = memo(
   AnyRowView,
-  ({ row, ...drag }, { row: nextRow, ...nextDrag }) =>
-    shallow(row, nextRow) && shallow(drag, nextDrag),
+  ({ row, ...props }, { row: nextRow, ...nextProps }) =>
+    shallow(row, nextRow) && shallow(props, nextProps),
 );

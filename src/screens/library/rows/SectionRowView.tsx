@@ -13,7 +13,9 @@ const Frame = styled.View<{ $isHidden: boolean }>`
 function SelectAllHeader({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const view = useViewStore();
-  const rows = useLibraryRows().filter(
+  const isArchive = useViewState(state => state.isArchive);
+  const query = useViewState(state => state.query);
+  const rows = useLibraryRows({ isArchive, query }).filter(
     (row): row is NotebookRow => row.kind === 'notebook' && row.depth === 0,
   );
   const areAllSelected = useViewState(state => rows.every(row => state.selection?.has(row.key)));

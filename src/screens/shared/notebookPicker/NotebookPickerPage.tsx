@@ -17,6 +17,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useBottomOffset } from '../../../components/useBottomOffset';
 import { useWorkspace } from '../../../context/RuntimeContext';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { formatFolderPath } from '../../../library/layout';
 import { buildPickerRows, type PickerRow } from '../../../library/pickerRows';
 import { layout } from '../../../theme/tokens';
 import { NewNotebookDialog } from './NewNotebookDialog';
@@ -101,7 +102,7 @@ export function NotebookPickerPage({
     return (
       <PickerNotebookItem
         notebook={item.notebook}
-        folderPath={item.folderPath.join(' › ')}
+        folderPath={formatFolderPath(item.folderPath)}
         isArchived={item.isArchived}
         unavailableReason={item.unavailableReason}
         sourceLimit={sourceLimit}

@@ -9,10 +9,8 @@ import { Tile } from '../../../components/Tile';
 import type { Notebook } from '../../../library/layout';
 import type { UnavailableReason } from '../../../library/pickerRows';
 import { layout } from '../../../theme/tokens';
+import { useSourceUsage } from '../useSourceUsage';
 import { PickerOption, TEXT_INSET } from './PickerOption';
-import { useSourceUsage } from './useSourceUsage';
-
-const NEARLY_FULL_FRACTION = 0.9;
 
 interface PickerNotebookItemProps {
   notebook: Notebook;
@@ -64,12 +62,14 @@ export const PickerNotebookItem = memo(function PickerNotebookItemView({
   onOpen,
 }: PickerNotebookItemProps): ReactElement {
   const { t } = useTranslation();
-  const usage = useSourceUsage(notebook.sourceCount, sourceLimit);
+  const {
+    label: usage,
+    fraction,
+    isNearlyFull,
+  } = useSourceUsage(notebook.sourceCount, sourceLimit);
   const title = notebook.title || t('common.untitledNotebook');
   const location = isArchived ? t('picker.archived') : folderPath || t('picker.noFolder');
   const detail = unavailableReason ? t(`picker.unavailable.${unavailableReason}`) : location;
-  const fraction = sourceLimit === null ? 0 : notebook.sourceCount / sourceLimit;
-  const isNearlyFull = fraction >= NEARLY_FULL_FRACTION;
 
   return (
     <Container>
