@@ -1,6 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatListProps } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { LibraryRow } from '../../library/libraryRows';
 import { useViewState, useViewStore } from './viewStore';
 
@@ -20,6 +21,7 @@ interface ListScroll extends Pick<
 export function useListScroll(rows: LibraryRow[], query: string): ListScroll {
   const listRef = useRef<FlatList<LibraryRow>>(null);
   const hasScrollFailed = useRef(false);
+  const isMotionReduced = useReducedMotion();
   const view = useViewStore();
   // Search results stay mounted for a moment after one of them is chosen.
   const revealedKey = useViewState(state => (query === '' ? state.revealedKey : null));
@@ -34,14 +36,18 @@ export function useListScroll(rows: LibraryRow[], query: string): ListScroll {
     const timerId = setInterval(() => {
       hasScrollFailed.current = false;
       if (index !== -1) {
-        listRef.current?.scrollToIndex({ index, viewPosition: REVEAL_VIEW_POSITION });
+        listRef.current?.scrollToIndex({
+          index,
+          viewPosition: REVEAL_VIEW_POSITION,
+          animated: !isMotionReduced,
+        });
       }
       if (!hasScrollFailed.current) {
         view.setState({ revealedKey: null });
       }
     }, REVEAL_INTERVAL_MS);
     return () => clearInterval(timerId);
-  }, [revealedKey, rows, view]);
+  }, [isMotionReduced, revealedKey, rows, view]);
 
   return {
     listRef,
