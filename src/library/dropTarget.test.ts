@@ -24,18 +24,18 @@ describe('a notebook', () => {
     ['a closed subfolder', 'folder:sub2', { folderId: 'sub2' }],
     ['an open folder', 'folder:open', { folderId: 'open' }],
     ['the placeholder of an empty folder', 'emptyFolder:empty', { folderId: 'empty' }],
-    ['a notebook in a folder', 'notebook:a', { folderId: 'open', beforeId: 'b' }],
-    ['the last notebook in a folder', 'notebook:b', { folderId: 'open' }],
+    ['a notebook in a folder', 'a', { folderId: 'open', beforeId: 'b' }],
+    ['the last notebook in a folder', 'b', { folderId: 'open' }],
     ['the Notebooks header', 'section:notebooks', { folderId: null, beforeId: 'x' }],
-    ['the last row', 'notebook:z', { folderId: null }],
+    ['the last row', 'z', { folderId: null }],
     ['the Folders header', 'section:folders', null],
-    ['the row that it already follows', 'notebook:x', null],
+    ['the row that it already follows', 'x', null],
   ])('dropped below %s', (_description, aboveKey, expected) => {
-    expect(dropBelow('notebook:y', aboveKey)).toEqual(expected);
+    expect(dropBelow('y', aboveKey)).toEqual(expected);
   });
 
   test('leaves its folder when dropped among the top-level notebooks', () => {
-    expect(dropBelow('notebook:a', 'notebook:x')).toEqual({ folderId: null, beforeId: 'y' });
+    expect(dropBelow('a', 'x')).toEqual({ folderId: null, beforeId: 'y' });
   });
 });
 
@@ -52,7 +52,7 @@ describe('a folder', () => {
   });
 
   test('goes inside the next folder when it covers it without leaving its gap', () => {
-    expect(dropBelow('folder:closed', 'notebook:b', 'below')).toEqual({ folderId: 'empty' });
+    expect(dropBelow('folder:closed', 'b', 'below')).toEqual({ folderId: 'empty' });
   });
 
   test('becomes a subfolder when dropped among subfolders', () => {
@@ -67,11 +67,11 @@ describe('a folder', () => {
   });
 
   test('leaves its parent when dropped below the parent’s last row', () => {
-    expect(dropBelow('folder:sub1', 'notebook:b')).toEqual({ folderId: null, beforeId: 'closed' });
+    expect(dropBelow('folder:sub1', 'b')).toEqual({ folderId: null, beforeId: 'closed' });
   });
 
   test('goes last at the top level when dropped among the notebooks', () => {
-    expect(dropBelow('folder:sub1', 'notebook:x')).toEqual({ folderId: null });
+    expect(dropBelow('folder:sub1', 'x')).toEqual({ folderId: null });
   });
 
   test('goes first when dropped above the Folders header', () => {
@@ -91,11 +91,11 @@ describe('a folder', () => {
 
 describe('getStepDestination', () => {
   test.each([
-    ['notebook:y', 'up', { folderId: null, beforeId: 'x' }],
-    ['notebook:x', 'down', { folderId: null, beforeId: 'z' }],
+    ['y', 'up', { folderId: null, beforeId: 'x' }],
+    ['x', 'down', { folderId: null, beforeId: 'z' }],
     ['folder:sub1', 'down', { folderId: 'open' }],
-    ['notebook:x', 'up', null],
-    ['notebook:b', 'down', null],
+    ['x', 'up', null],
+    ['b', 'down', null],
   ] as const)('%s, %s', (key, direction, expected) => {
     const row = rows.find(candidate => candidate.key === key) as ItemRow;
     expect(getStepDestination(tree, row, direction)).toEqual(expected);

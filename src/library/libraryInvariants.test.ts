@@ -179,7 +179,7 @@ test('no sequence of edits, refreshes and restarts loses an item or breaks the t
       const folderIds = [...state.folders.keys()];
       const expectedKeys = [
         ...folderIds.map(id => `folder:${id}`),
-        ...scenario.expectedNotebookIds.map(id => `notebook:${id}`),
+        ...scenario.expectedNotebookIds,
       ];
       const shownKeys = listAllRows(state)
         .filter(row => row.kind === 'folder' || row.kind === 'notebook')

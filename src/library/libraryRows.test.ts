@@ -33,15 +33,15 @@ test('folders come first, then the notebooks in no folder', () => {
     'folder:thesis',
     'folder:empty',
     'section:notebooks',
-    'notebook:sleep',
+    'sleep',
   ]);
 });
 
 test('an open folder shows its subfolders, then its notebooks', () => {
   expect(buildRows(['thesis', 'fieldwork']).slice(2, 5)).toMatchObject([
     { key: 'folder:fieldwork', depth: 1 },
-    { key: 'notebook:sensors', depth: 2 },
-    { key: 'notebook:defense', depth: 1 },
+    { key: 'sensors', depth: 2 },
+    { key: 'defense', depth: 1 },
   ]);
 });
 
@@ -61,15 +61,15 @@ test('the archive lists archived folders with their contents, then archived note
   expect(listKeys(buildRows(['old'], { isArchive: true }))).toEqual([
     'section:archivedFolders',
     'folder:old',
-    'notebook:seminar',
+    'seminar',
     'section:archivedNotebooks',
-    'notebook:shelved',
+    'shelved',
   ]);
 });
 
 test('search finds items in closed folders, with their location', () => {
   expect(buildRows([], { query: 'sens' })[1]).toMatchObject({
-    key: 'notebook:sensors',
+    key: 'sensors',
     location: 'thesis › fieldwork',
   });
 });
@@ -80,9 +80,7 @@ test('search finds folder names', () => {
 
 test('a notebook in an archived folder is found only in the archive', () => {
   expect(buildRows([], { query: 'seminar' })).toEqual([]);
-  expect(listKeys(buildRows([], { query: 'seminar', isArchive: true }))).toContain(
-    'notebook:seminar',
-  );
+  expect(listKeys(buildRows([], { query: 'seminar', isArchive: true }))).toContain('seminar');
 });
 
 test('an empty Notebooks section stays as a drop target', () => {
@@ -94,5 +92,5 @@ test('an empty Notebooks section stays as a drop target', () => {
 });
 
 test('pinned items are sorted by name, without archived or missing ones', () => {
-  expect(listKeys(buildPinnedRows(tree))).toEqual(['notebook:defense', 'folder:fieldwork']);
+  expect(listKeys(buildPinnedRows(tree))).toEqual(['defense', 'folder:fieldwork']);
 });

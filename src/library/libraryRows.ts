@@ -49,10 +49,6 @@ export interface LibraryFilter {
   query: string;
 }
 
-export function getItemKey(item: ItemRef): string {
-  return `${item.kind}:${item.id}`;
-}
-
 export function getRowItem(row: ItemRow): ItemRef {
   return { kind: row.kind, id: row.kind === 'folder' ? row.folder.id : row.notebook.remoteId };
 }

@@ -71,7 +71,7 @@ function groupByParent<Item extends Folder | Notebook>(
 
 function createTreeSearch(
   folderNodes: ReadonlyMap<string, FolderNode>,
-  notebooks: Notebook[],
+  listSearchedNotebooks: () => Notebook[],
   isArchive: boolean,
 ): TreeSearch {
   const listFolderRows = (): FolderRow[] =>
@@ -79,7 +79,7 @@ function createTreeSearch(
       .filter(node => node.isInArchive === isArchive)
       .map(node => buildFolderRow(node, 0, false, getLocation(folderNodes, node.folder.parentId)));
   const listNotebookRows = (): NotebookRow[] =>
-    notebooks.map(notebook =>
+    listSearchedNotebooks().map(notebook =>
       buildNotebookRow(notebook, 0, getLocation(folderNodes, notebook.folderId)),
     );
   return {
@@ -96,8 +96,7 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
   const archivedNotebooks: Notebook[] = [];
   const pinnedFolders: FolderNode[] = [];
   const pinnedNotebooks: Notebook[] = [];
-  const notebooksInLibrary: Notebook[] = [];
-  const notebooksInArchive: Notebook[] = [];
+  let totalNotebookCount = 0;
 
   function addChildren(node: TreeNode, parent: FolderNode | null): void {
     const parentId = parent?.folder.id ?? null;
@@ -108,10 +107,9 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
       if (notebook.isMissing) {
         return;
       }
-      const isInArchive = notebook.archived || parent?.isInArchive;
-      (isInArchive ? notebooksInArchive : notebooksInLibrary).push(notebook);
+      totalNotebookCount += 1;
       (notebook.archived ? archivedNotebooks : node.notebooks).push(notebook);
-      if (notebook.pinned && !isInArchive) {
+      if (notebook.pinned && !notebook.archived && !parent?.isInArchive) {
         pinnedNotebooks.push(notebook);
       }
     });
@@ -150,9 +148,13 @@ export function buildLibraryTree(layout: Layout): LibraryTree {
     archivedNotebooks,
     pinnedFolders,
     pinnedNotebooks,
-    totalNotebookCount: notebooksInLibrary.length + notebooksInArchive.length,
-    librarySearch: createTreeSearch(folderNodes, notebooksInLibrary, false),
-    archiveSearch: createTreeSearch(folderNodes, notebooksInArchive, true),
+    totalNotebookCount,
+    librarySearch: createTreeSearch(folderNodes, () => listNotebooks(topLevel), false),
+    archiveSearch: createTreeSearch(
+      folderNodes,
+      () => listNotebooks({ subfolders: archivedFolders, notebooks: archivedNotebooks }),
+      true,
+    ),
   };
 }
 

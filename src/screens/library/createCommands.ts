@@ -4,6 +4,7 @@ import type { ShowToast } from '../../components/overlay/Toast';
 import type { CollectionPreview } from '../../library/collections';
 import type { Library } from '../../library/createLibrary';
 import { FolderRuleError } from '../../library/folderRules';
+import { getItemKey } from '../../library/itemRows';
 import {
   findFolder,
   getFolderChain,
@@ -15,7 +16,6 @@ import {
 import type { Undo } from '../../library/layoutEditor';
 import type { FolderInput } from '../../library/layoutEdits';
 import { LayoutFileError, type LayoutFile } from '../../library/layoutFile';
-import { getItemKey } from '../../library/libraryRows';
 import type { Haptics } from '../../platform/deviceServices';
 import { getRestoredMessage } from '../shared/getRestoredMessage';
 import { openSheet, type ViewStore } from './viewStore';

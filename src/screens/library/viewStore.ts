@@ -2,9 +2,10 @@ import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { getItemKey } from '../../library/itemRows';
 import type { Folder, ItemRef } from '../../library/layout';
 import type { LayoutFile, LayoutFileError } from '../../library/layoutFile';
-import { getItemKey, type LibraryFilter } from '../../library/libraryRows';
+import type { LibraryFilter } from '../../library/libraryRows';
 
 export type LibraryDialog =
   /** `itemsToMove` go into the new folder. */
