@@ -4,12 +4,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { ToastProvider } from './src/components/overlay/Toast';
+import { AppearanceProvider } from './src/context/AppearanceProvider';
+import { LanguageProvider } from './src/context/LanguageProvider';
 import {
   PlatformComponentsContext,
   type PlatformComponents,
-} from './src/components/platformComponents';
-import { AppearanceProvider } from './src/context/AppearanceProvider';
-import { LanguageProvider } from './src/context/LanguageProvider';
+} from './src/context/PlatformComponentsContext';
 import { RuntimeContext } from './src/context/RuntimeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Runtime } from './src/runtime/createRuntime';

@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import App from '../App';
-import type { PlatformComponents, WebPageProps } from '../src/components/platformComponents';
+import type { PlatformComponents, WebPageProps } from '../src/context/PlatformComponentsContext';
 import { createRuntime } from '../src/runtime/createRuntime';
 import { createFakeServices, signIn, type FakeServices } from './fakes/createFakeServices';
 
@@ -13,7 +13,7 @@ function FakeWebPage(props: WebPageProps) {
   return <View {...props} />;
 }
 
-const components: PlatformComponents = { WebPage: FakeWebPage, SheetTextInput: TextInput };
+const components: PlatformComponents = { WebPage: FakeWebPage };
 
 /** Lets the fake clock run, and renders what follows from it. */
 export function advanceTime(services: FakeServices, durationMs = 0) {

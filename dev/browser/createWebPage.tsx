@@ -1,6 +1,6 @@
 import interUrl from '@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2?url';
 import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
-import type { WebPageProps } from '../../src/components/platformComponents';
+import type { WebPageProps } from '../../src/context/PlatformComponentsContext';
 import type { BrowserDevice } from './services/createBrowserDevice';
 
 const LOAD_TIMEOUT_MS = 30_000;

@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import App from '../../App';
 import { createRuntime } from '../../src/runtime/createRuntime';
 import { createPreviewControls } from './createPreviewControls';
@@ -18,7 +17,7 @@ async function startPreview(): Promise<void> {
 
   const device = await createBrowserDevice();
   const controls = createPreviewControls(device);
-  const components = { WebPage: createWebPage(device), SheetTextInput: TextInput };
+  const components = { WebPage: createWebPage(device) };
   const runtime = createRuntime(device.services);
   runtime.settings.store.subscribe(({ appearance }) => {
     // The system bars and the web view follow the app's theme.

@@ -20,6 +20,9 @@ export type ProviderErrorCode =
   | 'protocolChanged'
   | 'cancelled';
 
+/** How long a write that got no response can still commit. */
+export const LATE_COMMIT_WINDOW_MS = 120_000;
+
 export interface ProviderErrorDetails {
   /** `true` if a write may have been, or may still be, committed. Always `false` for a read. */
   isOutcomeUnknown?: boolean;

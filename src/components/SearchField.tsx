@@ -1,19 +1,17 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { layout, radii } from '../theme/tokens';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
-import { useTextInputTheme } from './useTextInputTheme';
 
 interface SearchFieldProps {
   value: string;
   placeholder: string;
   onChangeText: (value: string) => void;
-  /** Inside a bottom sheet, pass `SheetTextInput`. */
-  Input?: ComponentType<TextInputProps>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,18 +22,12 @@ const Container = styled(Row)`
   background-color: ${({ theme }) => theme.colors.controlFill};
 `;
 
-export function SearchField({
-  Input = TextInput,
-  style,
-  ...inputProps
-}: SearchFieldProps): ReactElement {
+export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const themeProps = useTextInputTheme();
   return (
     <Container $gap={8} style={style}>
       <Icon name="search-outline" size={18} color="textSubtle" />
-      <Input
-        {...themeProps}
+      <AppTextInput
         {...inputProps}
         role="searchbox"
         aria-label={inputProps.placeholder}

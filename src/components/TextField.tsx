@@ -1,13 +1,13 @@
-import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
 import { radii } from '../theme/tokens';
 import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { useAnnouncement } from './useAnnouncement';
-import { useTextInputTheme } from './useTextInputTheme';
 
 export interface TextFieldProps extends TextInputProps {
   /** The accessible name, also shown above the field unless `isLabelHidden`. */
@@ -18,8 +18,6 @@ export interface TextFieldProps extends TextInputProps {
   error?: string | null;
   /** Shown inside the frame below the input, for example a character count. */
   footer?: ReactNode;
-  /** Inside a bottom sheet, pass `SheetTextInput`. */
-  Input?: ComponentType<TextInputProps>;
 }
 
 const Frame = styled.View<{ $borderColor: ColorName }>`
@@ -41,13 +39,10 @@ export function TextField({
   hint,
   error,
   footer,
-  Input = TextInput,
-  style,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const themeProps = useTextInputTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? 'borderStrong' : 'separator';
   const note = error ?? hint;
@@ -62,11 +57,9 @@ export function TextField({
       <Frame $borderColor={error ? 'error' : validBorderColor}>
         <InputRow $gap={8}>
           {icon && <Icon name={icon} color="textSubtle" />}
-          <Input
+          <AppTextInput
             aria-label={label}
-            {...themeProps}
             {...inputProps}
-            style={[themeProps.style, style]}
             onFocus={event => {
               setIsFocused(true);
               onFocus?.(event);

@@ -5,11 +5,9 @@ export const es: Translation = {
   app: {
     name: 'Sheaf',
     tabs: {
-      library: 'Biblioteca',
       queue: 'Cola',
       queueWithCount_one: 'Cola, {{count, number}} fuente en curso',
       queueWithCount_other: 'Cola, {{count, number}} fuentes en curso',
-      settings: 'Ajustes',
     },
     disclaimer: 'Sheaf es independiente y no está afiliado a Google.',
     writeFailed: 'No se pudo guardar en este teléfono. Libera espacio e inténtalo de nuevo.',
@@ -58,6 +56,10 @@ export const es: Translation = {
     addSource: 'Añadir fuente',
     untitledNotebook: 'Cuaderno sin título',
     addedToQueue: 'Añadido a la cola',
+    signIn: 'Iniciar sesión',
+    signedOut: 'Has cerrado sesión',
+    create: 'Crear',
+    view: 'Ver',
     sourceCount_one: '{{count, number}} fuente',
     sourceCount_other: '{{count, number}} fuentes',
     characterCount_one: '{{count, number}} carácter',
@@ -147,9 +149,7 @@ export const es: Translation = {
       offlineMessage: 'Los cambios de carpetas se guardan en este teléfono.',
       refreshFailed: 'No se pudo actualizar',
       refreshFailedMessage: 'Última actualización: {{time}}.',
-      signedOut: 'Has cerrado sesión',
       signedOutMessage: 'Inicia sesión para actualizar esta lista.',
-      signIn: 'Iniciar sesión',
     },
     states: {
       empty:
@@ -173,7 +173,6 @@ export const es: Translation = {
       renameTitle: 'Cambiar nombre de carpeta',
       name: 'Nombre de la carpeta',
       color: 'Color',
-      create: 'Crear',
       deleteTitle: '¿Eliminar «{{name}}»?',
       deleteMessage: 'Sus cuadernos pasan al nivel superior. No se elimina ningún cuaderno.',
       deleteParentMessage:
@@ -262,7 +261,6 @@ export const es: Translation = {
     },
     queuedCount_one: 'Hay {{count, number}} fuente en la cola',
     queuedCount_other: 'Hay {{count, number}} fuentes en la cola',
-    viewQueue: 'Ver',
     empty: {
       title: 'Aún no hay fuentes',
       message: 'Añade texto, un enlace o un archivo.',
@@ -403,24 +401,20 @@ export const es: Translation = {
     sourcesUsed: 'Fuentes usadas',
     usage: '{{used, number}} de {{limit, number}}',
     usageInFull: '{{used, number}} de {{limit, number}} fuentes',
-    noFolder: 'Sin carpeta',
     archived: 'Archivado',
     unavailable: {
       full: 'Lleno. Quita una fuente primero.',
       viewOnly: 'Solo lectura. No puedes añadir fuentes.',
     },
     openNotebook: 'Abrir {{title}} en Gemini Notebook',
-    noResults: 'Sin resultados para «{{query}}»',
     noResultsHint: 'Revisa la ortografía o crea un cuaderno con este nombre.',
     empty: 'Aún no hay cuadernos',
     emptyHint: 'Crea uno para enviar tu primera fuente.',
     allArchived: 'Todos tus cuadernos están archivados',
     allArchivedHint: 'Busca uno o crea uno nuevo.',
-    loadFailed: 'No se pudieron cargar tus cuadernos',
     offlineHint: 'Tus cuadernos se cargarán cuando vuelvas a conectarte.',
     creation: {
       name: 'Nombre del cuaderno',
-      create: 'Crear',
       errors: {
         offline: 'Conéctate para crear un cuaderno',
         failed: 'No se pudo crear el cuaderno. Inténtalo de nuevo.',
@@ -454,10 +448,8 @@ export const es: Translation = {
     banners: {
       offline_one: '{{count, number}} fuente se enviará cuando vuelvas a conectarte.',
       offline_other: '{{count, number}} fuentes se enviarán cuando vuelvas a conectarte.',
-      signedOutTitle: 'Has cerrado sesión',
       signedOut_one: '{{count, number}} fuente se enviará cuando inicies sesión.',
       signedOut_other: '{{count, number}} fuentes se enviarán cuando inicies sesión.',
-      signIn: 'Iniciar sesión',
       rateLimited: 'El envío continuará en {{countdown}}.',
       reconnectedTitle: 'Tienes conexión',
       reconnected_one: '{{count, number}} fuente falló antes por falta de conexión.',
@@ -686,7 +678,6 @@ export const es: Translation = {
       'Añadido a la cola, salvo {{count, number}} archivo que no se puede enviar',
     sentWithoutFiles_other:
       'Añadido a la cola, salvo {{count, number}} archivos que no se pueden enviar',
-    view: 'Ver',
     offlineHint: 'Se enviará cuando vuelvas a conectarte.',
     duplicate: {
       notebook: 'Ya está en este cuaderno',
@@ -770,7 +761,6 @@ export const es: Translation = {
     googleAccount: 'Cuenta de Google',
     signedInOn: 'Desde el {{date}}',
     signedOut: 'Sesión cerrada',
-    signIn: 'Iniciar sesión',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
     signOutMessage:
@@ -804,7 +794,6 @@ export const es: Translation = {
     },
   },
   signIn: {
-    signIn: 'Iniciar sesión',
     openFolders: 'Abrir mis carpetas',
     heading: {
       firstRun: {

@@ -5,10 +5,8 @@ export const ja: TranslationWithoutSingulars = {
   app: {
     name: 'Sheaf',
     tabs: {
-      library: 'ライブラリ',
       queue: 'キュー',
       queueWithCount_other: 'キュー、{{count, number}}件のソースを処理中',
-      settings: '設定',
     },
     disclaimer: 'Sheafは独立したアプリで、Googleとは関係ありません。',
     writeFailed: 'この端末に保存できませんでした。空き容量を増やして、もう一度お試しください。',
@@ -53,6 +51,10 @@ export const ja: TranslationWithoutSingulars = {
     addSource: 'ソースを追加',
     untitledNotebook: '無題のノートブック',
     addedToQueue: 'キューに追加しました',
+    signIn: 'ログイン',
+    signedOut: 'ログアウトしています',
+    create: '作成',
+    view: '表示',
     sourceCount_other: 'ソース{{count, number}}件',
     characterCount_other: '{{count, number}}文字',
     time: {
@@ -138,9 +140,7 @@ export const ja: TranslationWithoutSingulars = {
       offlineMessage: 'フォルダの変更はこの端末に保存されます。',
       refreshFailed: '更新できませんでした',
       refreshFailedMessage: '{{time}}時点の一覧を表示しています。',
-      signedOut: 'ログアウトしています',
       signedOutMessage: '一覧を更新するにはログインしてください。',
-      signIn: 'ログイン',
     },
     states: {
       empty:
@@ -164,7 +164,6 @@ export const ja: TranslationWithoutSingulars = {
       renameTitle: 'フォルダ名を変更',
       name: 'フォルダ名',
       color: 'カラー',
-      create: '作成',
       deleteTitle: '「{{name}}」を削除しますか？',
       deleteMessage: '中のノートブックは最上位に移動します。ノートブックは削除されません。',
       deleteParentMessage:
@@ -248,7 +247,6 @@ export const ja: TranslationWithoutSingulars = {
       message: '先にGemini Notebookでソースを削除してください。',
     },
     queuedCount_other: '{{count, number}}件のソースがキューにあります',
-    viewQueue: '表示',
     empty: {
       title: 'ソースはまだありません',
       message: 'テキスト、リンク、ファイルを追加しましょう。',
@@ -390,24 +388,20 @@ export const ja: TranslationWithoutSingulars = {
     sourcesUsed: 'ソースの使用数',
     usage: '{{used, number}} / {{limit, number}}',
     usageInFull: 'ソース{{used, number}} / {{limit, number}}件',
-    noFolder: 'フォルダなし',
     archived: 'アーカイブ済み',
     unavailable: {
       full: '上限です。先にソースを削除してください。',
       viewOnly: '閲覧のみ。ソースは追加できません。',
     },
     openNotebook: '{{title}}をGemini Notebookで開く',
-    noResults: '「{{query}}」は見つかりません',
     noResultsHint: '入力内容を確認するか、この名前でノートブックを作成してください。',
     empty: 'ノートブックはまだありません',
     emptyHint: '作成して最初のソースを送りましょう。',
     allArchived: 'ノートブックはすべてアーカイブ済みです',
     allArchivedHint: '検索して探すか、新しく作成してください。',
-    loadFailed: 'ノートブックを読み込めませんでした',
     offlineHint: '再接続するとノートブックを読み込みます。',
     creation: {
       name: 'ノートブック名',
-      create: '作成',
       errors: {
         offline: 'ノートブックの作成には接続が必要です',
         failed: 'ノートブックを作成できませんでした。もう一度お試しください。',
@@ -439,9 +433,7 @@ export const ja: TranslationWithoutSingulars = {
     },
     banners: {
       offline_other: '再接続すると{{count, number}}件のソースを送信します。',
-      signedOutTitle: 'ログアウトしています',
       signedOut_other: 'ログインすると{{count, number}}件のソースを送信します。',
-      signIn: 'ログイン',
       rateLimited: '{{countdown}}後に送信を再開します。',
       reconnectedTitle: 'オンラインです',
       reconnected_other: '{{count, number}}件のソースが接続できずに失敗しました。',
@@ -663,7 +655,6 @@ export const ja: TranslationWithoutSingulars = {
     },
     send: '送信',
     sentWithoutFiles_other: '送信できない{{count, number}}件のファイルを除き、キューに追加しました',
-    view: '表示',
     offlineHint: '再接続すると送信されます。',
     duplicate: {
       notebook: 'このノートブックに追加済みです',
@@ -744,7 +735,6 @@ export const ja: TranslationWithoutSingulars = {
     googleAccount: 'Googleアカウント',
     signedInOn: '{{date}}にログイン',
     signedOut: 'ログアウト済み',
-    signIn: 'ログイン',
     signOut: 'ログアウト',
     signOutTitle: 'ログアウトしますか？',
     signOutMessage: 'フォルダはこの端末に残ります。キュー内のソースは再ログインまで待機します。',
@@ -776,7 +766,6 @@ export const ja: TranslationWithoutSingulars = {
     },
   },
   signIn: {
-    signIn: 'ログイン',
     openFolders: 'フォルダを開く',
     heading: {
       firstRun: {

@@ -5,10 +5,8 @@ export const zh: TranslationWithoutSingulars = {
   app: {
     name: 'Sheaf',
     tabs: {
-      library: '资料库',
       queue: '队列',
       queueWithCount_other: '队列，{{count, number}} 个来源正在处理',
-      settings: '设置',
     },
     disclaimer: 'Sheaf 是独立应用，与 Google 无关联。',
     writeFailed: '无法保存到此手机。请释放一些空间后重试。',
@@ -51,6 +49,10 @@ export const zh: TranslationWithoutSingulars = {
     addSource: '添加来源',
     untitledNotebook: '未命名笔记本',
     addedToQueue: '已加入队列',
+    signIn: '登录',
+    signedOut: '你已退出登录',
+    create: '创建',
+    view: '查看',
     sourceCount_other: '{{count, number}} 个来源',
     characterCount_other: '{{count, number}} 个字符',
     time: {
@@ -136,9 +138,7 @@ export const zh: TranslationWithoutSingulars = {
       offlineMessage: '文件夹更改会保存在此手机上。',
       refreshFailed: '无法刷新',
       refreshFailedMessage: '列表更新于：{{time}}。',
-      signedOut: '你已退出登录',
       signedOutMessage: '登录后即可刷新此列表。',
-      signIn: '登录',
     },
     states: {
       empty: '<strong>还没有笔记本</strong>，请先在笔记本服务中创建一个，然后刷新。',
@@ -161,7 +161,6 @@ export const zh: TranslationWithoutSingulars = {
       renameTitle: '重命名文件夹',
       name: '文件夹名称',
       color: '颜色',
-      create: '创建',
       deleteTitle: '要删除“{{name}}”吗？',
       deleteMessage: '其中的笔记本会移到顶层，不会删除任何笔记本。',
       deleteParentMessage: '其中的笔记本和子文件夹会移到顶层，不会删除任何笔记本。',
@@ -239,7 +238,6 @@ export const zh: TranslationWithoutSingulars = {
       message: '请先在 Gemini Notebook 中移除一个来源。',
     },
     queuedCount_other: '队列中有 {{count, number}} 个来源',
-    viewQueue: '查看',
     empty: {
       title: '还没有来源',
       message: '添加文本、链接或文件。',
@@ -380,24 +378,20 @@ export const zh: TranslationWithoutSingulars = {
     sourcesUsed: '已用来源',
     usage: '{{used, number}} / {{limit, number}}',
     usageInFull: '{{used, number}} / {{limit, number}} 个来源',
-    noFolder: '无文件夹',
     archived: '已归档',
     unavailable: {
       full: '已满，请先移除一个来源。',
       viewOnly: '仅可查看，无法添加来源。',
     },
     openNotebook: '在 Gemini Notebook 中打开“{{title}}”',
-    noResults: '没有与“{{query}}”相关的结果',
     noResultsHint: '请检查拼写，或用此名称新建笔记本。',
     empty: '还没有笔记本',
     emptyHint: '新建一个，即可发送第一个来源。',
     allArchived: '你的笔记本均已归档',
     allArchivedHint: '可搜索查找，或新建一个。',
-    loadFailed: '无法加载你的笔记本',
     offlineHint: '重新联网后会加载你的笔记本。',
     creation: {
       name: '笔记本名称',
-      create: '创建',
       errors: {
         offline: '联网后才能新建笔记本',
         failed: '无法创建笔记本，请重试。',
@@ -428,9 +422,7 @@ export const zh: TranslationWithoutSingulars = {
     },
     banners: {
       offline_other: '重新联网后将发送 {{count, number}} 个来源。',
-      signedOutTitle: '你已退出登录',
       signedOut_other: '登录后将发送 {{count, number}} 个来源。',
-      signIn: '登录',
       rateLimited: '将在 {{countdown}} 后继续发送。',
       reconnectedTitle: '你已联网',
       reconnected_other: '此前有 {{count, number}} 个来源因无法连接而失败。',
@@ -640,7 +632,6 @@ export const zh: TranslationWithoutSingulars = {
     },
     send: '发送',
     sentWithoutFiles_other: '已加入队列，{{count, number}} 个无法发送的文件除外',
-    view: '查看',
     offlineHint: '重新联网后将自动发送。',
     duplicate: {
       notebook: '已在此笔记本中',
@@ -721,7 +712,6 @@ export const zh: TranslationWithoutSingulars = {
     googleAccount: 'Google 账号',
     signedInOn: '登录于 {{date}}',
     signedOut: '已退出登录',
-    signIn: '登录',
     signOut: '退出登录',
     signOutTitle: '要退出登录吗？',
     signOutMessage: '文件夹会保留在此手机上。队列中的来源会等到你再次登录后发送。',
@@ -751,7 +741,6 @@ export const zh: TranslationWithoutSingulars = {
     },
   },
   signIn: {
-    signIn: '登录',
     openFolders: '打开我的文件夹',
     heading: {
       firstRun: {

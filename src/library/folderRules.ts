@@ -2,7 +2,7 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { PLAN_LIMITS, ProRequiredError, type PlanLimits } from '../billing/planLimits';
 import { findFolder, getFolderChain, type Folder, type Layout } from './layout';
 
-export const MAX_FOLDER_NAME_LENGTH = 60;
+const MAX_FOLDER_NAME_LENGTH = 60;
 /** No plan allows more. A top-level folder has depth 1. */
 export const MAX_FOLDER_DEPTH = PLAN_LIMITS.pro.maxFolderDepth;
 /** One grapheme can hold any number of combining marks; the longest emoji has 15 code units. */
@@ -58,7 +58,7 @@ export function requireFolder(layout: Layout, folderId: string): Folder {
 }
 
 /** Returns the number of folder levels in the subtree, including its root and archived folders. */
-export function getSubtreeHeight(layout: Layout, folderId: string): number {
+function getSubtreeHeight(layout: Layout, folderId: string): number {
   let height = 1;
   layout.folders.forEach(folder => {
     let ancestor: Folder | undefined = folder;

@@ -101,11 +101,6 @@ export function formatFolderPath(folderNames: string[]): string {
   return folderNames.join(' › ');
 }
 
-/** Returns the folder names from the top level down; none for `null`. */
-export function getFolderPath(layout: Layout, folderId: string | null): string[] {
-  return getFolderChain(layout, folderId).map(folder => folder.name);
-}
-
 /** Returns whether the folder or one of its ancestors is archived. */
 export function isFolderInArchive(layout: Layout, folderId: string | null): boolean {
   return getFolderChain(layout, folderId).some(folder => folder.archived);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ProviderError } from '../api/providerError';
+import { LATE_COMMIT_WINDOW_MS, ProviderError } from '../api/providerError';
 import type { ProviderClient, RemoteNotebook } from '../api/providerTypes';
 import { waitForDelay, type Clock } from '../platform/clock';
 import { createSerialExecutor } from '../platform/createSerialExecutor';
@@ -8,8 +8,6 @@ import type { RecordStore } from '../storage/recordStore';
 import type { LibraryState } from './libraryState';
 
 const RECORD_KEY = 'library/notebookCreations';
-/** A request that got no response can still be committed for this long. */
-const LATE_COMMIT_WINDOW_MS = 120_000;
 /** After this long, the same title is a deliberate second notebook and not a retry. */
 const RETRY_WINDOW_MS = 60 * 60_000;
 const LOOKUP_DELAYS_MS = [0, 1000, 2000];

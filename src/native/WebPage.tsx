@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
-import type { WebPageProps } from '../components/platformComponents';
+import type { WebPageProps } from '../context/PlatformComponentsContext';
 import { useWebPageEvents } from './useWebPageEvents';
 import { getIsolationProps, isNavigationAllowed } from './webPagePolicy';
 

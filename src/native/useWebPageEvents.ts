@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { WebPageProps } from '../components/platformComponents';
+import type { WebPageProps } from '../context/PlatformComponentsContext';
 
 /** Android emits a load event just before the error event of a failed load. */
 export const ERROR_EVENT_DELAY_MS = 100;

@@ -15,9 +15,9 @@ import type { TabParamList } from './routes';
 const MAX_BADGE_COUNT = 99;
 
 const TABS = {
-  Library: { labelKey: 'app.tabs.library', icon: 'library' },
+  Library: { labelKey: 'library.title', icon: 'library' },
   Queue: { labelKey: 'app.tabs.queue', icon: 'file-tray-full' },
-  Settings: { labelKey: 'app.tabs.settings', icon: 'settings' },
+  Settings: { labelKey: 'settings.title', icon: 'settings' },
 } as const;
 
 const AddButton = styled(Touchable)`

@@ -15,6 +15,8 @@ export type TextVariant = keyof typeof typography;
 export const layout = {
   screenMargin: 18,
   indentWidth: 28,
+  /** From the screen's edge to the text of a row with a tile. */
+  rowTextInset: 66,
   /** On a tablet or in landscape, content is centered at this width. */
   maxContentWidth: 680,
   minBottomOffset: 16,

@@ -11,7 +11,7 @@ import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
 import { buildRemoteNotebook } from './buildLayout';
 
 /** Answers without the wire protocol, and can hold a list's response. */
-export class FakeNotebookProvider {
+class FakeNotebookProvider {
   notebooks: RemoteNotebook[] = [];
   collections: RemoteCollection[] = [];
   listCallCount = 0;

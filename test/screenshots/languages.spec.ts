@@ -21,7 +21,7 @@ for (const [language, languageName] of Object.entries({
     await captureScreen(`${language}-paywall`);
     await getButton(t('common.close')).click();
 
-    await page.getByRole('tab', { name: t('app.tabs.library') }).click();
+    await page.getByRole('tab', { name: t('library.title') }).click();
     await captureScreen(`${language}-library`);
 
     await getButton(t('common.addSource')).click();
@@ -32,7 +32,7 @@ for (const [language, languageName] of Object.entries({
     await captureScreen(`${language}-quick-panel`);
 
     await page.getByRole('button', { name: t('quickPanel.send'), exact: true }).click();
-    await getButton(t('quickPanel.view')).click();
+    await getButton(t('common.view')).click();
     await expect(getButton(t('queue.actions.sendAsLink'))).toBeVisible();
     await captureScreen(`${language}-queue`);
   });

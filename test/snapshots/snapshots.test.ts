@@ -1,5 +1,5 @@
 import { SAMPLE_PAGES } from '../../dev/samplePages/samplePages';
-import { getFolderPath } from '../../src/library/layout';
+import { getFolderChain } from '../../src/library/layout';
 import { createRuntime } from '../../src/runtime/createRuntime';
 import { createFakeServices, signIn } from '../fakes/createFakeServices';
 import format1 from './format-1.json';
@@ -59,7 +59,9 @@ describe('format version 1', () => {
     const findNotebook = title => notebooks.find(notebook => notebook.title === title);
     expect({
       notebookCount: notebooks.length,
-      folderPath: getFolderPath(state, findNotebook('Urban heat islands').folderId),
+      folderPath: getFolderChain(state, findNotebook('Urban heat islands').folderId).map(
+        folder => folder.name,
+      ),
       pinned: notebooks.filter(notebook => notebook.pinned).map(({ title }) => title),
       archived: [...notebooks, ...state.folders.values()]
         .filter(item => item.archived)

@@ -1,11 +1,9 @@
 export const app = {
   name: 'Sheaf',
   tabs: {
-    library: 'Library',
     queue: 'Queue',
     queueWithCount_one: 'Queue, {{count, number}} source in progress',
     queueWithCount_other: 'Queue, {{count, number}} sources in progress',
-    settings: 'Settings',
   },
   disclaimer: 'Sheaf is independent and not affiliated with Google.',
   writeFailed: 'Couldn’t save to this phone. Free up some storage and try again.',

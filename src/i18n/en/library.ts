@@ -75,9 +75,7 @@ export const library = {
     offlineMessage: 'Folder changes are saved on this phone.',
     refreshFailed: 'Couldn’t refresh',
     refreshFailedMessage: 'Showing the list from {{time}}.',
-    signedOut: 'You’re signed out',
     signedOutMessage: 'Sign in to refresh this list.',
-    signIn: 'Sign in',
   },
   states: {
     empty: '<strong>No notebooks yet</strong> — create one in the notebook service, then refresh.',
@@ -100,7 +98,6 @@ export const library = {
     renameTitle: 'Rename folder',
     name: 'Folder name',
     color: 'Color',
-    create: 'Create',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Its notebooks move to the top level. No notebook is deleted.',
     deleteParentMessage:

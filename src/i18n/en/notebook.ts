@@ -11,7 +11,6 @@ export const notebook = {
   full: { title: 'This notebook is full', message: 'Remove a source in Gemini Notebook first.' },
   queuedCount_one: '{{count, number}} source is in the queue',
   queuedCount_other: '{{count, number}} sources are in the queue',
-  viewQueue: 'View',
   empty: { title: 'No sources yet', message: 'Add text, a link or a file.' },
   problem: {
     offline: { title: 'Connect to see sources', message: 'They load when you reconnect.' },

@@ -22,10 +22,8 @@ export const queue = {
   banners: {
     offline_one: '{{count, number}} source will send when you reconnect.',
     offline_other: '{{count, number}} sources will send when you reconnect.',
-    signedOutTitle: 'You’re signed out',
     signedOut_one: '{{count, number}} source will send after you sign in.',
     signedOut_other: '{{count, number}} sources will send after you sign in.',
-    signIn: 'Sign in',
     rateLimited: 'Sending continues in {{countdown}}.',
     reconnectedTitle: 'You’re online',
     reconnected_one: '{{count, number}} source couldn’t connect earlier.',

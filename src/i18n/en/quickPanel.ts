@@ -40,7 +40,6 @@ export const quickPanel = {
   send: 'Send',
   sentWithoutFiles_one: 'Added to the queue, without {{count, number}} file that can’t be sent',
   sentWithoutFiles_other: 'Added to the queue, without {{count, number}} files that can’t be sent',
-  view: 'View',
   offlineHint: 'This will send when you reconnect.',
   duplicate: {
     notebook: 'Already in this notebook',

@@ -31,7 +31,6 @@ export const settings = {
   googleAccount: 'Google account',
   signedInOn: 'Signed in {{date}}',
   signedOut: 'Signed out',
-  signIn: 'Sign in',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your folders stay on this phone. Queued sources wait until you sign in again.',

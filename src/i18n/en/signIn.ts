@@ -1,5 +1,4 @@
 export const signIn = {
-  signIn: 'Sign in',
   openFolders: 'Open my folders',
   heading: {
     firstRun: { title: 'Welcome to Sheaf', message: 'Sign in with your Gemini Notebook account.' },

@@ -7,9 +7,6 @@ export const MAX_RETRY_COUNT = RETRY_DELAYS_MS.length;
 /** A longer `Retry-After` is shortened to this, so that one bad header cannot stop the queue. */
 export const MAX_RETRY_AFTER_MS = 86_400_000;
 
-/** How long a write that got no response can still commit. */
-export const LATE_COMMIT_WINDOW_MS = 120_000;
-
 /** How long a write that got an error response can take to show in the notebook. */
 export const VISIBILITY_WINDOW_MS = 3_000;
 

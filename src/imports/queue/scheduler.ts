@@ -1,9 +1,10 @@
+import { LATE_COMMIT_WINDOW_MS } from '../../api/providerError';
 import type { CancelTimer } from '../../platform/clock';
 import type { Job } from './job';
 import { getWaitReason, isHeldForWifi } from './jobActivity';
 import { isJobRunning } from './jobStates';
 import type { QueueContext } from './queueContext';
-import { getPollDelayMs, getRemainingDelayMs, LATE_COMMIT_WINDOW_MS } from './retryPolicy';
+import { getPollDelayMs, getRemainingDelayMs } from './retryPolicy';
 import { listUnresolvedAddKeys } from './sourceMatching';
 import { createStepLimiter } from './stepLimiter';
 import { END_RETRY_WAIT_STEP, getNextStep, REQUEUE_STEP, type Step } from './steps/getNextStep';

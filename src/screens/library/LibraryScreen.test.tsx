@@ -5,9 +5,6 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 import { PROVIDER_HOME_URL } from '../../api/providerUrls';
 import { ItemContent } from './rows/ItemContent';
 
-// The list, the navigator and the animations update on timers that no test here waits for.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-
 const TITLES = ['Urban heat', 'Política', 'Sleep'];
 
 function createServices(titles = TITLES) {

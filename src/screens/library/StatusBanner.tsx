@@ -38,9 +38,9 @@ export function StatusBanner({ onRetry }: { onRetry: () => void }): ReactElement
     return (
       <InsetBanner
         icon="person-circle-outline"
-        title={t('library.banners.signedOut')}
+        title={t('common.signedOut')}
         message={t('library.banners.signedOutMessage')}
-        action={{ label: t('library.banners.signIn'), onPress: showSignIn }}
+        action={{ label: t('common.signIn'), onPress: showSignIn }}
       />
     );
   }

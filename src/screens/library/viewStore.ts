@@ -76,7 +76,7 @@ export function openSheet(view: ViewStore, sheet: LibrarySheet): void {
 export const ViewStoreContext = createContext<ViewStore | null>(null);
 
 export function useViewStore(): ViewStore {
-  return useRequiredContext(ViewStoreContext, 'useViewStore');
+  return useRequiredContext(ViewStoreContext, 'ViewStoreContext');
 }
 
 export function useViewState<Value>(selectValue: (state: ViewState) => Value): Value {

@@ -53,7 +53,7 @@ export function NotebookActions({ notebook }: { notebook: Notebook }): ReactElem
           icon="time-outline"
           title={t('notebook.queuedCount', { count: activeJobCount })}
           action={{
-            label: t('notebook.viewQueue'),
+            label: t('common.view'),
             onPress: () => navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true }),
           }}
         />

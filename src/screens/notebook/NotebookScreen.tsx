@@ -16,6 +16,7 @@ import { useWorkspace } from '../../context/RuntimeContext';
 import type { Notebook } from '../../library/layout';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme/tokens';
+import { formatNotebookTitle } from '../shared/formatNotebookTitle';
 import { NotebookActions } from './NotebookActions';
 import { NotebookSummary } from './NotebookSummary';
 import { SourceRow } from './SourceRow';
@@ -32,7 +33,7 @@ const Overview = styled(Column)`
   padding: 6px ${layout.screenMargin}px 8px;
 `;
 
-const SourceSeparator = styled(Separator).attrs({ $inset: 66 })`
+const SourceSeparator = styled(Separator).attrs({ $inset: layout.rowTextInset })`
   margin-right: ${layout.screenMargin}px;
 `;
 
@@ -109,7 +110,7 @@ function NotebookDetail({
   return (
     <Screen>
       <ScreenHeader
-        title={isScrolled ? notebook.title || t('common.untitledNotebook') : undefined}
+        title={isScrolled ? formatNotebookTitle(t, notebook.title) : undefined}
         isScrolled={isScrolled}
         onBack={onBack}
       >

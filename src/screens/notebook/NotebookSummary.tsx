@@ -13,6 +13,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { formatFolderPath, getFolderChain, type Notebook } from '../../library/layout';
 import { isNotebookInArchive } from '../../library/libraryTree';
 import { FolderIcon } from '../shared/FolderIcon';
+import { formatNotebookTitle } from '../shared/formatNotebookTitle';
 import { useSourceUsage } from '../shared/useSourceUsage';
 
 const FolderPath = styled(AppText)`
@@ -68,7 +69,7 @@ export function NotebookSummary({ notebook }: { notebook: Notebook }): ReactElem
         <Fill>
           <Column $gap={3}>
             <AppText role="heading" variant="title" numberOfLines={5}>
-              {title || t('common.untitledNotebook')}
+              {formatNotebookTitle(t, title)}
             </AppText>
             {(folders[0] || isInArchive) && (
               <Row $gap={6}>

@@ -42,7 +42,7 @@ export function SourcesPlaceholder({
     case 'signedOut':
       return (
         <EmptyState icon="person-circle-outline" {...text}>
-          <Button label={t('signIn.signIn')} variant="tonal" size="medium" onPress={showSignIn} />
+          <Button label={t('common.signIn')} variant="tonal" size="medium" onPress={showSignIn} />
         </EmptyState>
       );
     default:

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { RemoteSource } from '../../api/providerTypes';
-import { useRuntime, useWorkspace } from '../../context/RuntimeContext';
+import { useServices, useWorkspace } from '../../context/RuntimeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { createSourceList, type SourceListFailure } from '../../library/createSourceList';
 
 export type SourcesProblem = SourceListFailure | 'offline' | 'signedOut';
@@ -15,10 +16,10 @@ interface NotebookSources {
 
 /** Reads the sources now, after a reconnect or a return to the app, and when a job adds one. */
 export function useNotebookSources(notebookRemoteId: string): NotebookSources {
-  const { account, services } = useRuntime();
+  const services = useServices();
   const { provider, library, queue } = useWorkspace();
   const isOnline = useIsOnline();
-  const isSignedIn = useStore(account.store, ({ status }) => status === 'signedIn');
+  const isSignedIn = useIsSignedIn();
   const [{ store, refresh }] = useState(() =>
     createSourceList({ notebookRemoteId, provider, onNotebookRead: library.applyRemoteNotebook }),
   );

@@ -26,8 +26,6 @@ import { getJobIcon, isNotebookFailure } from '../shared/jobs/jobPresentation';
 import { useJobStatus, type JobStatus } from '../shared/jobs/useJobStatus';
 import { useNotebookTitle } from '../shared/jobs/useNotebookTitle';
 
-const TEXT_INSET = 66;
-
 /** An activity without an icon shows its percentage or a spinner. */
 const STATUS_ICONS: Partial<Record<JobActivity['kind'], IconName>> = {
   queued: 'time-outline',
@@ -64,7 +62,7 @@ const Bar = styled(ProgressBar)`
 const Chips = styled(Row)`
   flex-wrap: wrap;
   margin-top: -7px;
-  padding: 4px ${layout.screenMargin}px 11px ${TEXT_INSET}px;
+  padding: 4px ${layout.screenMargin}px 11px ${layout.rowTextInset}px;
 `;
 
 const Hairline = styled(Separator)`
@@ -164,7 +162,7 @@ export const JobRow = memo(function JobRowContent({
 
   return (
     <>
-      {hasSeparator && <Hairline $inset={TEXT_INSET} />}
+      {hasSeparator && <Hairline $inset={layout.rowTextInset} />}
       <SwipeableRow actions={swipeActions} onOpen={() => haptics.playEffect('impactLight')}>
         <Summary
           ref={anchorRef}

@@ -42,9 +42,9 @@ export function QueueBanner({ sections }: { sections: QueueSections }): ReactEle
       <ListBanner
         tone="warning"
         icon="person-circle-outline"
-        title={t('queue.banners.signedOutTitle')}
+        title={t('common.signedOut')}
         message={t('queue.banners.signedOut', { count })}
-        action={{ label: t('queue.banners.signIn'), onPress: showSignIn }}
+        action={{ label: t('common.signIn'), onPress: showSignIn }}
       />
     );
   }

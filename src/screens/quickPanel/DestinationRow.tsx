@@ -7,6 +7,7 @@ import { Column, Fill } from '../../components/layout';
 import { Tile } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
 import { radii } from '../../theme/tokens';
+import { formatNotebookTitle } from '../shared/formatNotebookTitle';
 import { useSourceUsage } from '../shared/useSourceUsage';
 import type { Destination } from './useDraftForm';
 
@@ -33,7 +34,7 @@ export function DestinationRow({ destination, onPress }: DestinationRowProps): R
     destination?.sourceLimit ?? null,
   );
   const title = destination
-    ? destination.notebook.title || t('common.untitledNotebook')
+    ? formatNotebookTitle(t, destination.notebook.title)
     : t('picker.title');
 
   function getDetail({ reason, unavailableReason }: Destination): string {

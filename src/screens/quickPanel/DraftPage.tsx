@@ -10,7 +10,6 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Fill, Row } from '../../components/layout';
 import { SheetPage } from '../../components/overlay/SheetPage';
-import { usePlatformComponents } from '../../components/platformComponents';
 import { TextField } from '../../components/TextField';
 import { useWorkspace } from '../../context/RuntimeContext';
 import { usePlanLimits } from '../../hooks/usePlanLimits';
@@ -68,7 +67,6 @@ export function DraftPage({
   ...callbacks
 }: DraftPageProps): ReactElement {
   const { t } = useTranslation();
-  const { SheetTextInput } = usePlatformComponents();
   const { drafts } = useWorkspace();
   const { canSendFiles } = usePlanLimits();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -129,7 +127,6 @@ export function DraftPage({
           onEdit={form.editDraft}
         />
         <TextField
-          Input={SheetTextInput}
           label={t('quickPanel.link')}
           isLabelHidden
           icon="link-outline"

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
+import { AppTextInput } from '../../components/AppTextInput';
 import { InlineAction } from '../../components/InlineAction';
 import { Row, Separator } from '../../components/layout';
-import { usePlatformComponents } from '../../components/platformComponents';
 import { TextField } from '../../components/TextField';
-import { useTextInputTheme } from '../../components/useTextInputTheme';
 import { isBlank, MAX_TITLE_LENGTH, type Draft } from '../../imports/drafts/draft';
 import type { DraftEdit } from '../../imports/drafts/draftsTypes';
 import { layout, typography } from '../../theme/tokens';
@@ -65,8 +64,6 @@ export function DraftTextField({
   onEdit,
 }: DraftTextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { SheetTextInput } = usePlatformComponents();
-  const themeProps = useTextInputTheme();
   const { fontScale } = useWindowDimensions();
   const isTooLongToEdit = draft.text.length > MAX_EDITABLE_LENGTH;
 
@@ -80,9 +77,8 @@ export function DraftTextField({
       )}
       <Separator />
       <FooterRow>
-        <SheetTextInput
-          {...themeProps}
-          style={[themeProps.style, styles.title, { minWidth: MIN_TITLE_WIDTH * fontScale }]}
+        <AppTextInput
+          style={[styles.title, { minWidth: MIN_TITLE_WIDTH * fontScale }]}
           aria-label={t('quickPanel.title')}
           placeholder={t('quickPanel.titlePlaceholder')}
           value={draft.title}
@@ -104,7 +100,6 @@ export function DraftTextField({
 
   return (
     <TextField
-      Input={SheetTextInput}
       label={t('quickPanel.text')}
       isLabelHidden
       placeholder={t('quickPanel.textPlaceholder')}

@@ -35,7 +35,7 @@ export function QuickPanel(): ReactElement {
     showToast({
       message: getSentMessage(result),
       action: {
-        label: t('quickPanel.view'),
+        label: t('common.view'),
         onPress() {
           drafts.closePanel();
           navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true });

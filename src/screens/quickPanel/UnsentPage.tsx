@@ -9,8 +9,8 @@ import { SheetPage } from '../../components/overlay/SheetPage';
 import { useWorkspace } from '../../context/RuntimeContext';
 import { listUnsentDrafts } from '../../imports/drafts/draft';
 import { getDraftSources } from '../../imports/drafts/draftSources';
+import { layout } from '../../theme/tokens';
 import { NotebookPickerPage } from '../shared/notebookPicker/NotebookPickerPage';
-import { TEXT_INSET } from '../shared/notebookPicker/PickerOption';
 import { DiscardDialog } from './DiscardDialog';
 import { UnsentDraftRow } from './UnsentDraftRow';
 import { usePanelError, type SendCallbacks } from './usePanelError';
@@ -91,7 +91,7 @@ export function UnsentPage({ onBack, onSent, onProRequired }: UnsentPageProps): 
     <SheetPage title={t('quickPanel.unsent.title')} footer={footer} onBack={onBack}>
       {unsentDrafts.map((draft, index) => (
         <View key={draft.id}>
-          {index > 0 && <Separator $inset={TEXT_INSET} />}
+          {index > 0 && <Separator $inset={layout.rowTextInset} />}
           <UnsentDraftRow draft={draft} onOpen={openDraft} onDiscard={setDiscardedDraftId} />
         </View>
       ))}

@@ -27,7 +27,7 @@ export function AccountCard(): ReactElement {
           }
         />
         {signedInAt === null ? (
-          <SettingsRow icon="log-in-outline" label={t('settings.signIn')} onPress={showSignIn} />
+          <SettingsRow icon="log-in-outline" label={t('common.signIn')} onPress={showSignIn} />
         ) : (
           <SettingsRow
             icon="log-out-outline"

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { SettingsRow } from '../../components/SettingsCard';
 import { useWorkspace } from '../../context/RuntimeContext';
 import { findNotebook } from '../../library/layout';
+import { formatNotebookTitle } from '../shared/formatNotebookTitle';
 import { NotebookPickerSheet } from '../shared/notebookPicker/NotebookPickerSheet';
 
 export function DefaultNotebookRow(): ReactElement {
@@ -20,7 +21,7 @@ export function DefaultNotebookRow(): ReactElement {
       <SettingsRow
         icon="journal-outline"
         label={t('settings.defaultNotebook')}
-        value={notebook ? notebook.title || t('common.untitledNotebook') : t('settings.lastUsed')}
+        value={notebook ? formatNotebookTitle(t, notebook.title) : t('settings.lastUsed')}
         onPress={() => setIsOpen(true)}
       />
       <NotebookPickerSheet

@@ -7,7 +7,6 @@ import { Button } from '../../components/Button';
 import { Column, Fill, Row } from '../../components/layout';
 import { BottomSheet } from '../../components/overlay/BottomSheet';
 import { SheetPage } from '../../components/overlay/SheetPage';
-import { usePlatformComponents } from '../../components/platformComponents';
 import { SettingsRow } from '../../components/SettingsCard';
 import { TextField } from '../../components/TextField';
 import { useRuntime } from '../../context/RuntimeContext';
@@ -36,12 +35,10 @@ interface LimitFieldProps {
 function LimitField({ range, isInvalid, ...fieldProps }: LimitFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { SheetTextInput } = usePlatformComponents();
   const bounds = { min: formatNumber(range.min), max: formatNumber(range.max) };
   return (
     <TextField
       {...fieldProps}
-      Input={SheetTextInput}
       inputMode="numeric"
       selectTextOnFocus
       hint={t('settings.split.range', bounds)}

@@ -93,7 +93,7 @@ export function SignInScreen({ onOpenFolders }: { onOpenFolders: () => void }): 
         {failure ? (
           <Button label={t('common.retry')} icon="refresh-outline" onPress={openPage} />
         ) : (
-          <Button label={t('signIn.signIn')} onPress={openPage} />
+          <Button label={t('common.signIn')} onPress={openPage} />
         )}
         {isExpired && (
           <Button label={t('signIn.openFolders')} variant="outlined" onPress={onOpenFolders} />

@@ -7,7 +7,7 @@ import {
   type SignInFailure,
 } from '../../account/signInFailure';
 import { isAppUrl, SIGN_IN_URL } from '../../api/providerUrls';
-import type { WebPageProps } from '../../components/platformComponents';
+import type { WebPageProps } from '../../context/PlatformComponentsContext';
 import { useRuntime } from '../../context/RuntimeContext';
 
 interface SignInPageState {

@@ -1,7 +1,7 @@
+import { LATE_COMMIT_WINDOW_MS } from '../../../api/providerError';
 import type { RemoteSource } from '../../../api/providerTypes';
 import type { Chunk } from '../job';
 import { recordChunk, UNSENT_CHUNK_FIELDS } from '../jobChanges';
-import { LATE_COMMIT_WINDOW_MS } from '../retryPolicy';
 import type { StepContext, StepResult } from './step';
 
 function storeChunk(context: StepContext, chunk: Chunk, change: Partial<Chunk>): Promise<void> {

@@ -1,4 +1,4 @@
-import { ProviderError } from '../../../api/providerError';
+import { LATE_COMMIT_WINDOW_MS, ProviderError } from '../../../api/providerError';
 import type { RemoteNotebook, RemoteSource } from '../../../api/providerTypes';
 import { FILE_FORMATS } from '../../files/fileFormats';
 import type { Chunk } from '../job';
@@ -6,7 +6,7 @@ import { changeChunk, recordChunk, startJob, UNSENT_CHUNK_FIELDS } from '../jobC
 import { JobError } from '../jobFailure';
 import { isJobActive } from '../jobStates';
 import { canReserveSlots, getNotebookRefusal } from '../notebookCapacity';
-import { LATE_COMMIT_WINDOW_MS, VISIBILITY_WINDOW_MS } from '../retryPolicy';
+import { VISIBILITY_WINDOW_MS } from '../retryPolicy';
 import { getAddName } from '../sourceMatching';
 import { getFieldsOfSource } from './confirmChunks';
 import { checkAbsentChunk } from './resolveAdd';

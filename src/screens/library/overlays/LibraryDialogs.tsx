@@ -27,7 +27,7 @@ export function LibraryDialogs(): ReactElement | null {
           <FolderForm
             initialValue={{ name: '', tint }}
             isSubfolder={parentId !== null}
-            confirmLabel={t('library.folderDialog.create')}
+            confirmLabel={t('common.create')}
             onSubmit={input => commands.createFolder(input, parentId, itemsToMove)}
             onCancel={closeDialog}
           />

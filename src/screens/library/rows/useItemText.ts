@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { ItemRow } from '../../../library/libraryRows';
+import { formatNotebookTitle } from '../../shared/formatNotebookTitle';
 
 export interface ItemText {
   title: string;
@@ -30,7 +31,7 @@ export function useItemText(row: ItemRow): ItemText {
     }
     return notebook.archived ? t('library.wasIn', { folder: location }) : location;
   }
-  const title = notebook.title.trim() || t('common.untitledNotebook');
+  const title = formatNotebookTitle(t, notebook.title);
   const count = t('common.sourceCount', { count: notebook.sourceCount });
   const note = getNote();
   const detail = note === null ? count : `${count} · ${note}`;

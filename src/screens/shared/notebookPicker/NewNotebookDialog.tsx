@@ -67,7 +67,7 @@ function NewNotebookForm({ initialName, onCreated, onClose }: NewNotebookFormPro
         onSubmitEditing={createNotebook}
       />
       <DialogActions
-        confirmLabel={t('picker.creation.create')}
+        confirmLabel={t('common.create')}
         isDisabled={!canCreate}
         isLoading={isCreating}
         onConfirm={createNotebook}

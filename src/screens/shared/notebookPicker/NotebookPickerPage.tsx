@@ -9,7 +9,6 @@ import { AppText } from '../../../components/AppText';
 import type { IconName } from '../../../components/Icon';
 import { Fill } from '../../../components/layout';
 import { SheetPage } from '../../../components/overlay/SheetPage';
-import { usePlatformComponents } from '../../../components/platformComponents';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Tile } from '../../../components/Tile';
@@ -71,7 +70,6 @@ export function NotebookPickerPage({
   onBack,
 }: NotebookPickerPageProps): ReactElement {
   const { t } = useTranslation();
-  const { SheetTextInput } = usePlatformComponents();
   const { library } = useWorkspace();
   const openUrl = useOpenUrl();
   const paddingBottom = useBottomOffset();
@@ -149,12 +147,7 @@ export function NotebookPickerPage({
 
   return (
     <SheetPage isFullHeight title={title ?? t('picker.title')} onBack={onBack}>
-      <Search
-        Input={SheetTextInput}
-        placeholder={t('picker.search')}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <Search placeholder={t('picker.search')} value={query} onChangeText={setQuery} />
       <BottomSheetFlatList
         data={rows}
         keyExtractor={getRowKey}

@@ -27,7 +27,7 @@ export function PickerEmptyState({ query }: { query: string }): ReactElement {
   }
   if (lastSyncedAt === null && refreshStatus === 'failed') {
     return (
-      <EmptyState icon="alert-circle-outline" title={t('picker.loadFailed')} {...problem}>
+      <EmptyState icon="alert-circle-outline" title={t('library.states.loadFailed')} {...problem}>
         <Button label={t('common.retry')} size="medium" onPress={library.refresh} />
       </EmptyState>
     );
@@ -39,7 +39,7 @@ export function PickerEmptyState({ query }: { query: string }): ReactElement {
     return (
       <EmptyState
         icon="search-outline"
-        title={t('picker.noResults', { query })}
+        title={t('library.states.noResults', { query })}
         message={t('picker.noResultsHint')}
       />
     );

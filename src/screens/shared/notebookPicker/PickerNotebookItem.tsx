@@ -9,8 +9,9 @@ import { Tile } from '../../../components/Tile';
 import type { Notebook } from '../../../library/layout';
 import type { UnavailableReason } from '../../../library/pickerRows';
 import { layout } from '../../../theme/tokens';
+import { formatNotebookTitle } from '../formatNotebookTitle';
 import { useSourceUsage } from '../useSourceUsage';
-import { PickerOption, TEXT_INSET } from './PickerOption';
+import { PickerOption } from './PickerOption';
 
 interface PickerNotebookItemProps {
   notebook: Notebook;
@@ -34,7 +35,7 @@ const TopSeparator = styled(Separator)`
   position: absolute;
   top: 0px;
   right: ${layout.screenMargin}px;
-  left: ${TEXT_INSET}px;
+  left: ${layout.rowTextInset}px;
 `;
 
 const Usage = styled.View`
@@ -67,8 +68,8 @@ export const PickerNotebookItem = memo(function PickerNotebookItemView({
     fraction,
     isNearlyFull,
   } = useSourceUsage(notebook.sourceCount, sourceLimit);
-  const title = notebook.title || t('common.untitledNotebook');
-  const location = isArchived ? t('picker.archived') : folderPath || t('picker.noFolder');
+  const title = formatNotebookTitle(t, notebook.title);
+  const location = isArchived ? t('picker.archived') : folderPath || t('library.noFolder');
   const detail = unavailableReason ? t(`picker.unavailable.${unavailableReason}`) : location;
 
   return (

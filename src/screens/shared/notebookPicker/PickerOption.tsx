@@ -6,8 +6,6 @@ import { Fill } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { layout, radii } from '../../../theme/tokens';
 
-/** The distance from the sheet's edge to an option's text. */
-export const TEXT_INSET = 66;
 const SELECTION_INSET = 8;
 
 interface PickerOptionProps {

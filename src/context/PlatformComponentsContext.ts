@@ -1,5 +1,5 @@
-import { createContext, useContext, type ComponentType } from 'react';
-import type { TextInputProps } from 'react-native';
+import { createContext, type ComponentType } from 'react';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 
 /** Every URL is that of the top-level document. Change the `key` to load `url` again. */
 export interface WebPageProps {
@@ -20,16 +20,10 @@ export interface WebPageProps {
 export interface PlatformComponents {
   /** A web view that fills its parent. Its cookies are those of `WebCookieStore`. */
   WebPage: ComponentType<WebPageProps>;
-  /** A text input whose scrolling and selection do not drag its bottom sheet. */
-  SheetTextInput: ComponentType<TextInputProps>;
 }
 
 export const PlatformComponentsContext = createContext<PlatformComponents | null>(null);
 
 export function usePlatformComponents(): PlatformComponents {
-  const components = useContext(PlatformComponentsContext);
-  if (components === null) {
-    throw new Error('usePlatformComponents requires a PlatformComponentsContext provider');
-  }
-  return components;
+  return useRequiredContext(PlatformComponentsContext, 'PlatformComponentsContext');
 }
