@@ -59,7 +59,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await expectAccessibleWith(getDialog(page, 'Import layout'));
       await getButton(page, 'Import').click();
       await expectAccessibleWith(getRow(page, 'Thesis'));
-      await openRowMenu(page, 'Thesis');
+      await openRowMenu(page, 'Sleep and memory');
       await expectAccessibleWith(page.getByRole('menu'));
       await page.getByRole('menuitem', { name: 'Move to folder' }).click();
       await expectAccessibleWith(getDialog(page, 'Move to'));
