@@ -134,7 +134,7 @@ describe('the folder dialog', () => {
     ]);
   });
 
-  test('says so if an Undo removed the folder during a rename', async () => {
+  test('reports a folder that was removed during its rename', async () => {
     const { library } = await renderLibrary({ folderNames: ['Thesis'] });
     runRowAction('Thesis', 'Rename');
     await act(async () => library.deleteFolder([...library.store.getState().folders.keys()][0]));
