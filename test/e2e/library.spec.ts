@@ -129,6 +129,26 @@ test.describe('student account', () => {
     await expectNotebookCount(page, 'Thesis', '1 notebook');
   });
 
+  test('a drag ends if the list resets during it', async ({ page, app }) => {
+    await page.addInitScript(() => {
+      window.requestIdleCallback = callback => {
+        addEventListener('idle', () => callback({ didTimeout: false, timeRemaining: () => 50 }), {
+          once: true,
+        });
+        return 1;
+      };
+    });
+    await app.restart();
+    await createFolders(page, ['Thesis']);
+    await getRow(page, 'Defense prep').hover();
+    await page.mouse.down();
+    await expect(page.getByText('Drag to reorder')).toBeVisible();
+
+    await page.evaluate(() => dispatchEvent(new Event('idle')));
+
+    await expect(page.getByRole('tablist')).toBeVisible();
+  });
+
   test('consecutive drags reorder notebooks', async ({ page }) => {
     await dragRow(page, 'Urban heat islands', { below: 'Defense prep' });
     await dropRow(page, 'Release to reorder');

@@ -40,6 +40,8 @@ async function holdRow(page: Page, title: string) {
   const row = getRow(page, title);
   await row.evaluate(element => element.scrollIntoView({ block: 'center' }));
   await row.hover();
+  // After its rows change, the list resets in an idle callback, which would cancel the drag.
+  await page.evaluate(() => new Promise(resolve => requestIdleCallback(() => resolve(null))));
   const center = await getCenter(row);
   await page.mouse.down();
   await expect(page.getByText(/^Drag (to reorder|between rows)/)).toBeVisible();

@@ -156,6 +156,11 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
     }
   }
 
+  function cancelDrag(): void {
+    setDrag(null);
+    onDragEnd(rows, null);
+  }
+
   const draggedRow = drag?.rows[drag.fromIndex];
   return (
     <Fill>
@@ -180,7 +185,12 @@ export function DraggableList<Row extends KeyedRow>(props: DraggableListProps<Ro
         onDragEnd={handleDragEnd}
       />
       {drag && draggedRow && (
-        <LiftedRow values={drag.values} onMove={handleMove} scrollToOffset={scrollToOffset}>
+        <LiftedRow
+          values={drag.values}
+          onMove={handleMove}
+          onReset={cancelDrag}
+          scrollToOffset={scrollToOffset}
+        >
           {renderLiftedRow(draggedRow)}
         </LiftedRow>
       )}

@@ -17,6 +17,8 @@ const styles = StyleSheet.create({
 interface LiftedRowProps {
   values: DragValues;
   onMove: (toIndex: number, overlap: DragOverlap) => void;
+  /** The library resets itself some time after its rows change, and then reports no release. */
+  onReset: () => void;
   scrollToOffset: (offset: number) => void;
   children: ReactNode;
 }
@@ -25,11 +27,12 @@ interface LiftedRowProps {
 export function LiftedRow({
   values,
   onMove,
+  onReset,
   scrollToOffset,
   children,
 }: LiftedRowProps): ReactElement {
   const { hoverOffset, placeholderOffset, scrollOffset, spacerIndexAnim } = values;
-  const { autoScrollDistance, touchTranslate } = values;
+  const { activeCellSize, autoScrollDistance, touchTranslate } = values;
   useAutoScroll(values, scrollToOffset);
 
   useAnimatedReaction(
@@ -49,6 +52,15 @@ export function LiftedRow({
         current.overlap !== previous.overlap;
       if (hasChanged && (current.hasMoved || previous?.hasMoved) && current.toIndex >= 0) {
         scheduleOnRN(onMove, current.toIndex, current.hasMoved ? current.overlap : 'none');
+      }
+    },
+  );
+
+  useAnimatedReaction(
+    () => activeCellSize.value < 0,
+    isReset => {
+      if (isReset) {
+        scheduleOnRN(onReset);
       }
     },
   );
