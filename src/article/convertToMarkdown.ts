@@ -1,28 +1,42 @@
-import { createInlineConverter, type ConvertInline } from './convertInline';
+import { convertInline } from './convertInline';
 import { convertTable, isDataTable } from './convertTable';
 import type { ExtractionMonitor } from './extractionMonitor';
 import { createCodeDelimiter, formatHeading } from './markdownSyntax';
 import type { PageNode } from './pageNode';
 
-const BLOCK_TAGS =
-  'P,DIV,SECTION,ARTICLE,MAIN,HEADER,FORM,FIELDSET,CENTER,ADDRESS,FIGURE,FIGCAPTION,DETAILS,' +
-  'SUMMARY,H1,H2,H3,H4,H5,H6,HR,PRE,BLOCKQUOTE,UL,OL,LI,DL,DT,DD,TABLE,CAPTION,TR,TH,TD';
-const BLOCK_TAG_SET = new Set(BLOCK_TAGS.split(','));
+const BLOCK_TAGS = new Set([
+  ...['P', 'DIV', 'SECTION', 'ARTICLE', 'MAIN', 'HEADER', 'FORM', 'FIELDSET', 'CENTER', 'ADDRESS'],
+  ...[
+    'FIGURE',
+    'FIGCAPTION',
+    'DETAILS',
+    'SUMMARY',
+    'H1',
+    'H2',
+    'H3',
+    'H4',
+    'H5',
+    'H6',
+    'HR',
+    'PRE',
+  ],
+  ...['BLOCKQUOTE', 'UL', 'OL', 'LI', 'DL', 'DT', 'DD', 'TABLE', 'CAPTION', 'TR', 'TH', 'TD'],
+]);
+const MARKDOWN_BLOCK_PATTERN = /^(?:H\d|HR|PRE|BLOCKQUOTE|UL|OL)$/;
 const LIST_START_PATTERN = /^(?:-|1\.) /;
 
 /**
- * The converter library gets one block at a time: its time is quadratic in the length of its
- * output, and it damages nested lists, code blocks and table cells.
+ * Lays out the blocks, and leaves the markup inside each to `convertInline`. The converter library
+ * damages nested lists, code blocks and table cells, and its time is quadratic on a whole page.
  */
 export async function convertToMarkdown(
   content: PageNode,
   baseUrl: string,
   monitor: ExtractionMonitor,
 ): Promise<string> {
-  const convertInline = createInlineConverter(baseUrl, monitor.checkDeadline);
   const blocks = [];
   for (const block of collectBlocks(content)) {
-    blocks.push(convertBlock(block, convertInline));
+    blocks.push(convertBlock(block, baseUrl));
     await monitor.yieldThread();
   }
   return blocks.filter(Boolean).join('\n\n');
@@ -32,55 +46,57 @@ export async function convertToMarkdown(
 type Block = PageNode | PageNode[];
 
 function collectBlocks(parent: PageNode, blocks: Block[] = []): Block[] {
-  let inlineNodes: PageNode[] = [];
-  for (const child of parent.childNodes) {
-    if (!isBlockLevel(child)) {
+  let inlineNodes: PageNode[] | null = null;
+  for (let child = parent.firstChild; child; child = child.nextSibling) {
+    if (isBlockLevel(child)) {
+      inlineNodes = null;
+      if (MARKDOWN_BLOCK_PATTERN.test(child.tagName) || isDataTable(child)) {
+        blocks.push(child);
+      } else {
+        collectBlocks(child, blocks);
+      }
+    } else if (inlineNodes) {
       inlineNodes.push(child);
-      continue;
-    }
-    blocks.push(inlineNodes);
-    inlineNodes = [];
-    if (/^(?:H\d|HR|PRE|BLOCKQUOTE|UL|OL)$/.test(child.tagName) || isDataTable(child)) {
-      blocks.push(child);
-    } else {
-      collectBlocks(child, blocks);
+    } else if (!child.isText || child.textContent !== ' ') {
+      inlineNodes = [child];
+      blocks.push(inlineNodes);
     }
   }
-  blocks.push(inlineNodes);
   return blocks;
 }
 
 function isBlockLevel(node: PageNode): boolean {
-  return (
-    BLOCK_TAG_SET.has(node.tagName) ||
-    (node.firstElementChild !== null && node.querySelectorAll(BLOCK_TAGS).length > 0)
-  );
+  let isBlock = BLOCK_TAGS.has(node.tagName);
+  for (let child = node.firstChild; child && !isBlock; child = child.nextSibling) {
+    isBlock = isBlockLevel(child);
+  }
+  return isBlock;
 }
 
-function convertChildren(parent: PageNode, convertInline: ConvertInline): string[] {
+function convertChildren(parent: PageNode, baseUrl: string): string[] {
   const blocks = [];
   for (const block of collectBlocks(parent)) {
-    blocks.push(convertBlock(block, convertInline));
+    blocks.push(convertBlock(block, baseUrl));
   }
   return blocks.filter(Boolean);
 }
 
-function convertBlock(block: Block, convertInline: ConvertInline): string {
+function convertBlock(block: Block, baseUrl: string): string {
   if (Array.isArray(block)) {
-    return block.length > 0 ? convertInline(block) : '';
+    return convertInline(block, baseUrl);
   }
   const convertToLine = (node: PageNode): string =>
-    convertChildren(node, convertInline).join(' ').replace(/\s+/g, ' ');
+    convertChildren(node, baseUrl).join(' ').replace(/\s+/g, ' ');
   switch (block.tagName) {
     case 'HR':
       return '---';
     case 'PRE':
       return convertCodeBlock(block);
     case 'BLOCKQUOTE':
-      return prefixLines(convertChildren(block, convertInline).join('\n\n'), '> ', '> ');
+      return prefixLines(convertChildren(block, baseUrl).join('\n\n'), '> ', '> ');
     case 'UL':
     case 'OL':
-      return convertList(block, convertInline);
+      return convertList(block, baseUrl);
     case 'TABLE':
       return convertTable(block, convertToLine);
     default: {
@@ -107,7 +123,7 @@ function convertCodeBlock(pre: PageNode): string {
   return code && `${fence}${pre.getAttribute('data-lang') ?? ''}\n${code}\n${fence}`;
 }
 
-function convertList(list: PageNode, convertInline: ConvertInline): string {
+function convertList(list: PageNode, baseUrl: string): string {
   const items: string[][] = [];
   for (const child of list.childNodes) {
     const isItem = child.tagName === 'LI';
@@ -115,7 +131,7 @@ function convertList(list: PageNode, convertInline: ConvertInline): string {
     if (!isItem) {
       item.appendChild(child);
     }
-    const blocks = convertChildren(item, convertInline);
+    const blocks = convertChildren(item, baseUrl);
     // Browsers show a list that is a direct child of a list under the previous item.
     const previousItem = isItem ? undefined : items.at(-1);
     if (previousItem) {

@@ -1,6 +1,6 @@
 import type { PageNode } from './pageNode';
 import type { PageDocument } from './parsePage';
-import { getProseLength, getSentenceLengthBefore } from './textMeasures';
+import { getProseLength } from './textMeasures';
 
 const POST_WORD_PATTERN = /post|message|comment|answer|reply/i;
 const POST_NAME_PATTERN = new RegExp(
@@ -10,6 +10,7 @@ const POST_NAME_PATTERN = new RegExp(
 const THREAD_SCHEMA_PATTERN = /QAPage|DiscussionForumPosting/;
 /** More text than this before the first post is an article, and the posts are its comments. */
 const MAX_INTRODUCTION_LENGTH = 300;
+const MIN_SENTENCE_LENGTH = 40;
 const MIN_THREAD_SHARE = 0.6;
 const MAX_SINGLE_POST_SHARE = 0.8;
 
@@ -92,4 +93,27 @@ function hasSeveralHeadlines(posts: PageNode[]): boolean {
   const countPostsWith = (tags: string): number =>
     posts.filter(post => post.querySelectorAll(tags).length > 0).length;
   return countPostsWith(countPostsWith('h1') > 0 ? 'h1,h2,h3,h4,h5,h6' : 'h2') > 1;
+}
+
+/** Sums the sentence-length text that precedes `node` in the body, outside links and headings. */
+function getSentenceLengthBefore(node: PageNode): number {
+  if (node.tagName === 'BODY' || !node.parentNode) {
+    return 0;
+  }
+  let length = getSentenceLengthBefore(node.parentNode);
+  for (let sibling = node.previousSibling; sibling; sibling = sibling.previousSibling) {
+    length += getSentenceLength(sibling);
+  }
+  return length;
+}
+
+function getSentenceLength(node: PageNode): number {
+  if (node.isText) {
+    return node.textContent.length >= MIN_SENTENCE_LENGTH ? node.textContent.length : 0;
+  }
+  let length = 0;
+  for (const child of /^(?:A|H\d)$/.test(node.tagName) ? [] : node.childNodes) {
+    length += getSentenceLength(child);
+  }
+  return length;
 }

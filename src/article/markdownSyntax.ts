@@ -1,17 +1,16 @@
 /** Characters that can start inline Markdown, raw HTML or an entity. `snake_case` cannot. */
-export const INLINE_SYNTAX_PATTERN =
-  /(?=[\\`*[\]<&~_])(?:[\\`*[\]]|<(?!\s)|&(?=#?\w+;)|~(?=~)|_(?![^\W_])|(?<![^\W_])_)/g;
+const INLINE_SYNTAX_PATTERN = /[\\`*[\]]|<(?!\s)|&(?=#?\w+;)|~(?=~)|_(?![^\W_])|(?<![^\W_])_/g;
 
 export function escapeInlineText(text: string): string {
-  return text.replace(INLINE_SYNTAX_PATTERN, '\\$&');
+  // On Hermes, the test is much faster than a replacement that finds nothing.
+  return /[\\`*[\]<&~_]/.test(text) ? text.replace(INLINE_SYNTAX_PATTERN, '\\$&') : text;
 }
 
-/** Keeps a line from starting a heading, a quotation, a list or a table. */
-export function escapeLineStarts(markdown: string): string {
-  return markdown
-    .replace(/\n +/g, '\n')
-    .replace(/^[|:][ |:]*(?=-)/gm, '$&\\')
-    .replace(/^(?:([>#=])|([-+](?=[ -]|$))|(\d+)([.)])(?= |$))/gm, '$3\\$1$2$4');
+/** Keeps `line` from starting a heading, a quotation, a list or a table. */
+export function escapeLineStart(line: string): string {
+  return line
+    .replace(/^[|:][ |:]*(?=-)/, '$&\\')
+    .replace(/^(?:([>#=])|([-+](?=[ -]|$))|(\d+)([.)])(?= |$))/, '$3\\$1$2$4');
 }
 
 /** `line` is Markdown. Unescaped number signs at its end would be read as a closing sequence. */

@@ -16,8 +16,8 @@ export interface NodeOwner {
   checkDeadline(): void;
 }
 
-export function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('"', '&quot;');
+export function escapeHtmlText(text: string): string {
+  return /[&<]/.test(text) ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
 /**
@@ -89,7 +89,7 @@ export class PageNode {
   }
 
   get innerHTML(): string {
-    return serializeNodes(this.childNodes);
+    return this.serializeChildren();
   }
 
   set innerHTML(html: string) {
@@ -172,6 +172,23 @@ export class PageNode {
     return elements;
   }
 
+  private serializeChildren(): string {
+    let html = '';
+    for (let child = this.firstChild; child; child = child.nextSibling) {
+      html += child.isText ? escapeHtmlText(child.readText()) : child.serializeElement();
+    }
+    return html;
+  }
+
+  private serializeElement(): string {
+    const { tagName, className, id, attributeValues } = this;
+    let html = '<' + tagName + formatAttribute('class', className) + formatAttribute('id', id);
+    for (const name in attributeValues) {
+      html += formatAttribute(name, attributeValues[name]);
+    }
+    return html + (VOID_TAGS.has(tagName) ? '>' : `>${this.serializeChildren()}</${tagName}>`);
+  }
+
   private readText(): string {
     if (this.text === null) {
       let text = '';
@@ -206,21 +223,8 @@ export class PageNode {
   }
 }
 
-function serializeNodes(nodes: PageNode[]): string {
-  let html = '';
-  for (const node of nodes) {
-    if (node.isText) {
-      html += escapeHtml(node.textContent);
-      continue;
-    }
-    const name = node.tagName.toLowerCase();
-    const attributes = node.attributes.map(item => ` ${item.name}="${escapeHtml(item.value)}"`);
-    html += `<${name}${attributes.join('')}>`;
-    if (!VOID_TAGS.has(node.tagName)) {
-      html += `${serializeNodes(node.childNodes)}</${name}>`;
-    }
-  }
-  return html;
+function formatAttribute(name: string, value: string | undefined): string {
+  return value ? ` ${name}="${escapeHtmlText(value).replaceAll('"', '&quot;')}"` : '';
 }
 
 /** Returns the first element among `start` and its following siblings. */

@@ -1,4 +1,5 @@
-import { Parser } from 'htmlparser2';
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { Parser, type Handler } from 'htmlparser2';
 import { ArticleError } from './articleError';
 import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH } from './articleLimits';
 import { isSkippedElement } from './elementFilter';
@@ -80,25 +81,24 @@ function createParser(page: PageDocument, root: PageNode): Parser {
   let parent: PageNode | null = root;
   let pendingText = '';
   let preDepth = 0;
+  let isInScript = false;
   let elementCount = 0;
 
   function flushText(): void {
     if (parent && pendingText !== '') {
-      // Hermes pays for each match, so the second pattern passes over single spaces.
-      const text =
-        preDepth > 0
-          ? pendingText.replace(/\r\n?/g, '\n')
-          : pendingText.replace(/\s\s+|[^\S ]/g, ' ');
-      parent.appendChild(page.createTextNode(text));
+      const isEncoded = pendingText.includes('&') && !isInScript;
+      const text = isEncoded ? decodeHTML(pendingText) : pendingText;
+      parent.appendChild(page.createTextNode(normalizeSpaces(text, preDepth > 0)));
     }
     pendingText = '';
   }
 
-  return new Parser({
+  const handler: Partial<Handler> = {
     onopentag(name, attributes) {
       flushText();
       ancestors.push(parent);
       checkLimits(++elementCount, ancestors.length);
+      isInScript = name === 'script';
       preDepth += name === 'pre' ? 1 : 0;
       if (parent && !ROOT_TAGS.has(name)) {
         page.hasPasswordField ||= name === 'input' && attributes.type === 'password';
@@ -112,11 +112,22 @@ function createParser(page: PageDocument, root: PageNode): Parser {
     },
     onclosetag(name) {
       flushText();
+      isInScript = false;
       preDepth -= name === 'pre' ? 1 : 0;
       parent = ancestors.pop() ?? null;
     },
     onend: flushText,
-  });
+  };
+  // The tokenizer is faster if it need not look for character references, so they are decoded here.
+  return new Parser(handler, { decodeEntities: false });
+}
+
+function normalizeSpaces(text: string, isPreformatted: boolean): string {
+  if (isPreformatted) {
+    return text.replace(/\r\n?/g, '\n');
+  }
+  // On Hermes, the test is much faster than a replacement that finds nothing.
+  return text.includes('  ') || /[^\S ]/.test(text) ? text.replace(/\s\s+|[^\S ]/g, ' ') : text;
 }
 
 function checkLimits(elementCount: number, depth: number): void {
@@ -134,36 +145,33 @@ function appendElement(
   name: string,
   attributes: Record<string, string>,
 ): PageNode {
-  // Readability parses our own serialization again when it retries.
-  const { href = attributes['data-href'], src } = attributes;
-  const tagName = getTagName(name, attributes, href !== undefined);
+  // Readability resolves `href` and `src` with the global `URL`, which React Native implements
+  // incorrectly, so they get other names. It parses our own serialization again when it retries.
+  const { href, src } = attributes;
+  if (href !== undefined) {
+    attributes['data-href'] = href;
+  }
+  if (src !== undefined && !src.startsWith('data:')) {
+    attributes['data-src'] ??= src;
+  }
+  const tagName = getTagName(name, attributes);
   const element = page.createElement(tagName);
   for (const attributeName in attributes) {
     if (KEPT_ATTRIBUTES.has(attributeName)) {
-      element.setAttribute(attributeName, attributes[attributeName] ?? '');
+      const value = attributes[attributeName] ?? '';
+      element.setAttribute(attributeName, value.includes('&') ? decodeHTMLAttribute(value) : value);
     }
-  }
-  // Readability resolves `href` and `src` with the global `URL`, which React Native implements
-  // incorrectly. It gets only fragment links, which it scores differently and leaves unchanged.
-  if (href !== undefined) {
-    element.setAttribute('data-href', href);
-  }
-  if (href?.startsWith('#')) {
-    element.setAttribute('href', href);
-  }
-  if (src !== undefined && !element.hasAttribute('data-src')) {
-    element.setAttribute('data-src', src.startsWith('data:') ? '' : src);
   }
   (METADATA_TAGS.has(tagName) ? page.head : findContainer(parent, name)).appendChild(element);
   return element;
 }
 
 /** Renames the elements that `isSkippedElement` keeps and Readability would delete. */
-function getTagName(name: string, attributes: Record<string, string>, hasTarget: boolean): string {
+function getTagName(name: string, attributes: Record<string, string>): string {
   switch (name) {
     case 'a':
       // An anchor without a target is not a link, and is often left unclosed.
-      return hasTarget ? name : 'span';
+      return 'data-href' in attributes ? name : 'span';
     case 'button':
       return 'span';
     case 'footer':

@@ -8,7 +8,7 @@ import { getTextLength } from './textMeasures';
 const MAX_LABEL_LENGTH = 20;
 const MAX_WRAPPER_CHILD_COUNT = 10;
 const MIN_ANCHORED_SECTION_COUNT = 3;
-const HEADING_TAGS = 'h1,h2,h3,h4,h5,h6';
+const STRUCTURE_TAGS = 'pre,math,table,dt,aside,h1,h2,h3,h4,h5,h6';
 const LANGUAGE_PATTERN = /\b(?:language-|lang-|highlight-(?:source-)?|brush: ?)([\w+#-]+)/;
 const LINE_NUMBER_PATTERN = /(?:^| )(?:linenos?|line-?numbers?|gutter|ln|lnt)(?: |$)/i;
 /** `$0` is the first child of the MathML element, and `$*` is all of them. */
@@ -27,18 +27,29 @@ const FORMULA_TEMPLATES: Record<string, string> = {
  * "comment", "header" or "scroll". In documentation, these are code, headings and tables.
  */
 export function protectStructure(page: PageDocument): void {
-  const { body } = page;
-  body.querySelectorAll('pre').forEach(pre => flattenCodeBlock(page, pre));
-  body.querySelectorAll('math').forEach(math => replaceFormula(page, math));
-  body.querySelectorAll('pre,table').forEach(clearWrapperNames);
-  body.querySelectorAll('table').filter(isDataTable).forEach(protectTable);
-  body.querySelectorAll('dt').forEach(clearNames);
-  body.querySelectorAll(HEADING_TAGS).forEach(simplifyHeading);
-  for (const note of body.querySelectorAll('aside')) {
-    note.tagName = 'BLOCKQUOTE';
-    note.className = '';
+  for (const element of page.body.querySelectorAll(STRUCTURE_TAGS)) {
+    switch (element.tagName) {
+      case 'PRE':
+        flattenCodeBlock(element);
+        break;
+      case 'MATH':
+        replaceFormula(element);
+        break;
+      case 'TABLE':
+        protectTable(element);
+        break;
+      case 'DT':
+        clearNames(element);
+        break;
+      case 'ASIDE':
+        element.tagName = 'BLOCKQUOTE';
+        element.className = '';
+        break;
+      default:
+        simplifyHeading(element);
+    }
   }
-  clearSectionAnchors(body);
+  clearSectionAnchors(page.body);
 }
 
 /** Removes the class and the id of `element` and its descendants, by which Readability judges. */
@@ -51,20 +62,23 @@ export function clearNames(element: PageNode): void {
 
 /** Readability keeps a table that has a summary. A deleted cell would shift the columns after it. */
 function protectTable(table: PageNode): void {
-  table.setAttribute('summary', 'data');
-  for (const element of table.querySelectorAll('tr,th,td')) {
-    element.className = element.id = '';
+  if (isDataTable(table)) {
+    table.setAttribute('summary', 'data');
+    const hasHeader = table.querySelectorAll('th').length > 0;
+    for (const element of table.querySelectorAll(hasHeader ? '*' : 'tr,td')) {
+      element.className = element.id = '';
+    }
   }
 }
 
-function replaceContent(page: PageDocument, element: PageNode, text: string): void {
+function replaceContent(element: PageNode, text: string): void {
   element.childNodes.forEach(child => child.remove());
-  element.appendChild(page.createTextNode(text));
+  element.appendChild(element.ownerDocument.createTextNode(text));
   element.className = element.id = '';
 }
 
 /** Replaces syntax highlighting by plain text, and records the language in `data-lang`. */
-function flattenCodeBlock(page: PageDocument, pre: PageNode): void {
+function flattenCodeBlock(pre: PageNode): void {
   const { parentNode } = pre;
   const cell = [parentNode, parentNode?.parentNode].find(node => node?.tagName === 'TD');
   if (cell && LINE_NUMBER_PATTERN.test(cell.className)) {
@@ -77,7 +91,10 @@ function flattenCodeBlock(page: PageDocument, pre: PageNode): void {
     )
     .find(Boolean);
   pre.setAttribute('data-lang', /^[\w+#-]+/.exec(language ?? '')?.[0] ?? '');
-  replaceContent(page, pre, readCode(pre));
+  replaceContent(pre, readCode(pre));
+  for (let parent = parentNode; isWrapper(parent, pre); parent = parent.parentNode) {
+    parent.className = parent.id = '';
+  }
 }
 
 function readCode(parent: PageNode): string {
@@ -97,9 +114,9 @@ function readCode(parent: PageNode): string {
 }
 
 /** As plain text, the fraction 1/2 in MathML would read 12. */
-function replaceFormula(page: PageDocument, math: PageNode): void {
+function replaceFormula(math: PageNode): void {
   const source = math.querySelectorAll('annotation')[0]?.textContent ?? formatFormula(math);
-  replaceContent(page, math, source.trim());
+  replaceContent(math, source.trim());
   math.tagName = 'CODE';
 }
 
@@ -128,14 +145,6 @@ function isWrapper(parent: PageNode | null, block: PageNode): parent is PageNode
     !child &&
     getTextLength(parent) <= getTextLength(block) + MAX_LABEL_LENGTH
   );
-}
-
-function clearWrapperNames(block: PageNode): void {
-  if (block.tagName === 'PRE' || block.querySelectorAll('th').length > 0) {
-    for (let parent = block.parentNode; isWrapper(parent, block); parent = parent.parentNode) {
-      parent.className = parent.id = '';
-    }
-  }
 }
 
 function simplifyHeading(heading: PageNode): void {

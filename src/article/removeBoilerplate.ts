@@ -28,10 +28,6 @@ export type PageKind = keyof typeof CLASS_PATTERNS;
 
 /** Removes short elements that accompany the text: captions, share bars, sign-up boxes. */
 export function removeBoilerplate(parent: PageNode, pageKind: PageKind): void {
-  if (parent.tagName === 'TABLE' && parent.querySelectorAll('th').length > 0) {
-    parent.children.forEach(clearNames);
-    return;
-  }
   const nodes = parent.childNodes;
   const textLength = nodes.reduce(
     (length, node) =>
@@ -54,10 +50,6 @@ export function removeBoilerplate(parent: PageNode, pageKind: PageKind): void {
 
 function isBoilerplate(element: PageNode, pageKind: PageKind): boolean {
   const { tagName, className } = element;
-  // Removing a cell would shift the columns after it.
-  if (tagName === 'TD') {
-    return false;
-  }
   const isCandidate =
     tagName === 'NOSCRIPT' ||
     (tagName === 'FIGCAPTION' && pageKind === 'article' && !isTableCaption(element)) ||
