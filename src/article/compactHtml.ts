@@ -1,14 +1,11 @@
 import { KEPT_SCRIPT_PATTERN } from './elementFilter';
 
 const SECTION_START_PATTERN = /<(?:!--|(script|style|svg|nav|select|pre)(?=[\s>])[^<>]*>)/gi;
-const LONG_TAG_PATTERN = /<(?:[a-z][a-z\d]*) [^<>]{80,}>/g;
-const UNUSED_ATTRIBUTE_PATTERN =
-  / (?:data-(?!src=|lang=)[\w-]+|on[a-z]+|srcset|sizes|title|target|aria-label)="[^"]*"/g;
 
 /**
- * Removes what the parser would discard: comments, scripts, menus, indentation and unused
- * attributes. They are most of a typical page, and on Hermes a regular expression passes over them
- * many times faster than the tokenizer. Doubtful markup is left to the parser.
+ * Removes what the parser would discard: comments, scripts, menus and indentation. They are most
+ * of a typical page, and on Hermes a regular expression passes over them many times faster than
+ * the tokenizer. Doubtful markup is left to the parser.
  */
 export function compactHtml(html: string): string {
   const startPattern = new RegExp(SECTION_START_PATTERN);
@@ -20,7 +17,7 @@ export function compactHtml(html: string): string {
       continue;
     }
     const endIndex = findSectionEnd(html, match.index, tagName.toLowerCase());
-    pieces.push(compactMarkup(html.slice(nextIndex, match.index)));
+    pieces.push(removeIndentation(html.slice(nextIndex, match.index)));
     nextIndex = match.index;
     if (endIndex === null) {
       return pieces.join('') + html.slice(nextIndex);
@@ -31,15 +28,11 @@ export function compactHtml(html: string): string {
     }
     nextIndex = startPattern.lastIndex = endIndex;
   }
-  return pieces.join('') + compactMarkup(html.slice(nextIndex));
+  return pieces.join('') + removeIndentation(html.slice(nextIndex));
 }
 
-function compactMarkup(html: string): string {
-  return html
-    .replace(/\n\s+/g, ' ')
-    .replace(LONG_TAG_PATTERN, tag =>
-      tag.startsWith('<link ') ? '' : tag.replace(UNUSED_ATTRIBUTE_PATTERN, ''),
-    );
+function removeIndentation(html: string): string {
+  return html.replace(/\n\s+/g, ' ');
 }
 
 function isInsideTag(html: string, index: number): boolean {

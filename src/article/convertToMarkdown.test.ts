@@ -22,6 +22,9 @@ describe('text', () => {
     ['a quotation', '<blockquote><p>One</p><p>Two</p></blockquote>', '> One\n>\n> Two'],
     ['an identifier', '<p>max_days in 2019. Then</p>', 'max_days in 2019. Then'],
     ['adjacent bold elements', '<p><b>one</b><b>two</b></p>', '**onetwo**'],
+    ['bold elements with a space between', '<p><b>one</b> <b>two</b></p>', '**one two**'],
+    ['consecutive line breaks', '<p><b>one<br><br><br></b>two</p>', '**one**\n\ntwo'],
+    ['an entity in a formula', '<p><script type="math/tex">a&lt;b</script></p>', '`a&lt;b`'],
     ['markup in code', '<p><code><b>a</b>*<br>b</code></p>', '`a* b`'],
     ['an inline quotation', '<p>Say <q>no</q></p>', 'Say “no”'],
     ['lines that look like a table', '<p>a | b<br>|-|-|</p>', 'a | b  \n|\\-|-|'],
@@ -127,6 +130,11 @@ describe('links', () => {
     ['a fragment', '<p><a href="#low">x</a></p>', `[x](${PAGE_URL}#low)`],
     ['parentheses', '<p><a href="/a (b)">x</a></p>', '[x](https://example.com/a%20\\(b\\))'],
     ['a link in code', '<p><code><a href="/">x</a></code></p>', '[`x`](https://example.com/)'],
+    [
+      'entities in an address',
+      '<p><a href="/?a=1&amp;b=2&copy=3">x</a></p>',
+      '[x](https://example.com/?a=1&b=2&copy=3)',
+    ],
     ['a script link', '<p><a href=" JavaScript:run()">x</a></p>', 'x'],
     ['a link after "!"', '<p>Go!<a href="/">x</a></p>', 'Go! [x](https://example.com/)'],
     [

@@ -1,3 +1,5 @@
+import type { PageDocument } from './parsePage';
+
 const ELEMENT_NODE = 1;
 const TEXT_NODE = 3;
 const VOID_TAGS = new Set(['BR', 'HR', 'IMG', 'META']);
@@ -6,14 +8,6 @@ interface Attribute {
   name: string;
   value: string;
   cloneNode(): Attribute;
-}
-
-export interface NodeOwner {
-  createElement(tagName: string): PageNode;
-  createTextNode(text: string): PageNode;
-  /** Appends the nodes of `html` to `parent`. */
-  parseInto(parent: PageNode, html: string): void;
-  checkDeadline(): void;
 }
 
 export function escapeHtmlText(text: string): string {
@@ -30,7 +24,7 @@ export function escapeHtmlText(text: string): string {
  * Recursion over nodes uses plain calls: Hermes allows few nested getters and array callbacks.
  */
 export class PageNode {
-  readonly ownerDocument: NodeOwner;
+  readonly ownerDocument: PageDocument;
   readonly nodeType: number;
   readonly isText: boolean;
   /** Upper case; empty for a text node. */
@@ -46,7 +40,7 @@ export class PageNode {
   /** The data of a text node, or the cached text of an element. */
   private text: string | null;
 
-  constructor(ownerDocument: NodeOwner, tagName: string, text: string | null = null) {
+  constructor(ownerDocument: PageDocument, tagName: string, text: string | null = null) {
     this.ownerDocument = ownerDocument;
     this.isText = text !== null;
     this.nodeType = this.isText ? TEXT_NODE : ELEMENT_NODE;

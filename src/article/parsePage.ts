@@ -4,7 +4,7 @@ import { ArticleError } from './articleError';
 import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH } from './articleLimits';
 import { isSkippedElement } from './elementFilter';
 import type { ExtractionMonitor } from './extractionMonitor';
-import { PageNode, type NodeOwner } from './pageNode';
+import { PageNode } from './pageNode';
 import { compactHtml } from './compactHtml';
 
 const PARSE_CHUNK_LENGTH = 32_768;
@@ -23,7 +23,7 @@ const KEPT_ATTRIBUTES = new Set([
 ]);
 
 /** The part of the DOM `Document` interface that Readability calls. */
-export class PageDocument implements NodeOwner {
+export class PageDocument {
   readonly documentElement = this.createElement('html');
   readonly firstChild = this.documentElement;
   readonly head = this.createElement('head');
@@ -57,6 +57,7 @@ export class PageDocument implements NodeOwner {
     return this.documentElement.querySelectorAll(selectors);
   }
 
+  /** Appends the nodes of `html` to `parent`. */
   parseInto(parent: PageNode, html: string): void {
     createParser(this, parent).end(html);
   }

@@ -8,7 +8,7 @@ import { getTextLength } from './textMeasures';
 const MAX_LABEL_LENGTH = 20;
 const MAX_WRAPPER_CHILD_COUNT = 10;
 const MIN_ANCHORED_SECTION_COUNT = 3;
-const STRUCTURE_TAGS = 'pre,math,table,dt,aside,h1,h2,h3,h4,h5,h6';
+const STRUCTURE_TAGS = 'pre,math,table,dt,aside,b,strong,h1,h2,h3,h4,h5,h6';
 const LANGUAGE_PATTERN = /\b(?:language-|lang-|highlight-(?:source-)?|brush: ?)([\w+#-]+)/;
 const LINE_NUMBER_PATTERN = /(?:^| )(?:linenos?|line-?numbers?|gutter|ln|lnt)(?: |$)/i;
 /** `$0` is the first child of the MathML element, and `$*` is all of them. */
@@ -41,6 +41,10 @@ export function protectStructure(page: PageDocument): void {
       case 'DT':
         clearNames(element);
         break;
+      case 'B':
+      case 'STRONG':
+        moveTrailingBreaks(element);
+        break;
       case 'ASIDE':
         element.tagName = 'BLOCKQUOTE';
         element.className = '';
@@ -68,6 +72,13 @@ function protectTable(table: PageNode): void {
     for (const element of table.querySelectorAll(hasHeader ? '*' : 'tr,td')) {
       element.className = element.id = '';
     }
+  }
+}
+
+/** Readability deletes several breaks at the end of an element, which joins the words around them. */
+function moveTrailingBreaks(element: PageNode): void {
+  while (element.parentNode && element.lastChild?.tagName === 'BR') {
+    element.parentNode.insertBefore(element.lastChild, element.nextSibling);
   }
 }
 
