@@ -1,3 +1,4 @@
+import './limitIdleDelay';
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { createRuntime } from '../../src/runtime/createRuntime';
