@@ -157,6 +157,7 @@ function formatScript(element: PageNode): string | null {
   if (isAtomCount || !SCRIPT_PATTERN.test(text) || element.querySelectorAll('a').length > 0) {
     return null;
   }
+  const trailingSpace = /\s$/.test(element.textContent) ? ' ' : '';
   // The braces of an index keep it apart from a number after it, as in log_{2}8.
-  return escapeText(isIndex ? `_{${text}}` : `^${groupOperand(text)}`);
+  return escapeText(isIndex ? `_{${text}}` : `^${groupOperand(text)}`) + trailingSpace;
 }

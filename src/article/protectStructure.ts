@@ -8,7 +8,9 @@ import { getTextLength } from './textMeasures';
 const MAX_LABEL_LENGTH = 20;
 const MAX_WRAPPER_CHILD_COUNT = 10;
 const MIN_ANCHORED_SECTION_COUNT = 3;
-const STRUCTURE_TAGS = 'pre,math,table,dt,aside,b,strong,h1,h2,h3,h4,h5,h6';
+const STRUCTURE_TAGS = 'pre,math,table,dt,aside,br,h1,h2,h3,h4,h5,h6';
+const INLINE_TAG_PATTERN =
+  /^(?:A|ABBR|B|BIG|CITE|CODE|DEL|EM|FONT|I|INS|MARK|Q|S|SMALL|SPAN|STRIKE|STRONG|SUB|SUP|TIME|U)$/;
 const LANGUAGE_PATTERN = /\b(?:language-|lang-|highlight-(?:source-)?|brush: ?)([\w+#-]+)/;
 const LINE_NUMBER_PATTERN = /(?:^| )(?:linenos?|line-?numbers?|gutter|ln|lnt)(?: |$)/i;
 /** `$0` is the first child of the MathML element, and `$*` is all of them. */
@@ -41,9 +43,8 @@ export function protectStructure(page: PageDocument): void {
       case 'DT':
         clearNames(element);
         break;
-      case 'B':
-      case 'STRONG':
-        moveTrailingBreaks(element);
+      case 'BR':
+        moveTrailingBreaks(element.parentNode);
         break;
       case 'ASIDE':
         element.tagName = 'BLOCKQUOTE';
@@ -76,10 +77,17 @@ function protectTable(table: PageNode): void {
 }
 
 /** Readability deletes several breaks at the end of an element, which joins the words around them. */
-function moveTrailingBreaks(element: PageNode): void {
-  while (element.parentNode && element.lastChild?.tagName === 'BR') {
-    element.parentNode.insertBefore(element.lastChild, element.nextSibling);
+function moveTrailingBreaks(element: PageNode | null): void {
+  if (element?.parentNode && INLINE_TAG_PATTERN.test(element.tagName)) {
+    while (element.lastChild && isBreakOrSpace(element.lastChild)) {
+      element.parentNode.insertBefore(element.lastChild, element.nextSibling);
+    }
+    moveTrailingBreaks(element.parentNode);
   }
+}
+
+function isBreakOrSpace(node: PageNode): boolean {
+  return node.tagName === 'BR' || (node.isText && node.textContent.trim() === '');
 }
 
 function replaceContent(element: PageNode, text: string): void {
