@@ -40,7 +40,9 @@ export async function sendDraft(page: Page, notebookTitle?: string) {
     await chooseNotebook(page, notebookTitle);
   }
   await getPanelButton(page, 'Send').click();
-  await expect(getQuickPanel(page)).toHaveCount(0);
+  // A closing sheet is already hidden from screen readers, but its text still matches locators.
+  const closingPanel = page.getByRole('dialog', { name: 'Add source', includeHidden: true });
+  await expect(closingPanel).toHaveCount(0);
 }
 
 export async function sendText(page: Page, text: string, notebookTitle?: string) {
