@@ -74,6 +74,14 @@ describe('ways into the app', () => {
     });
   });
 
+  test('the launcher shortcut starts in its own task, which Android clears', () => {
+    const [shortcut] = readXml(`${RESOURCE_DIRECTORY}/xml/shortcuts.xml`).shortcuts[0].shortcut;
+    const target = application.activity.find(({ name }) =>
+      shortcut.intent[0].targetClass.endsWith(name),
+    );
+    expect(target.taskAffinity).toBe('');
+  });
+
   test('the Quick Settings tile opens the Quick Panel', () => {
     expect(readText(`${KOTLIN_DIRECTORY}/QuickPanelTileService.kt`)).toContain(
       `"${QUICK_PANEL_URL}"`,

@@ -50,6 +50,13 @@
     </activity>
 
     <activity
+      android:name=".ShortcutActivity"
+      android:excludeFromRecents="true"
+      android:exported="true"
+      android:taskAffinity=""
+      android:theme="@android:style/Theme.NoDisplay" />
+
+    <activity
       android:name=".share.ShareActivity"
       android:configChanges="density|fontScale|keyboard|keyboardHidden|layoutDirection|locale|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:excludeFromRecents="true"

@@ -6,7 +6,7 @@
     <intent
       android:action="android.intent.action.VIEW"
       android:data="sheaf://add"
-      android:targetClass="app.sheaf.MainActivity"
+      android:targetClass="app.sheaf.ShortcutActivity"
       android:targetPackage="app.sheaf" />
   </shortcut>
 </shortcuts>
